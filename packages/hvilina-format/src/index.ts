@@ -1,0 +1,5 @@
+export * from './formatter'
+export * from './phones'
+export * from './plates'
+export * from './stopwatch'
+export * from './wallClock'

@@ -1,0 +1,3 @@
+export * from './mapColours'
+export * from './marks'
+export * from './palette'

@@ -1,0 +1,6 @@
+export * from './carProtocol'
+export * from './common'
+export * from './endpoint'
+export * from './errors'
+export * from './driver'
+export * from './office'
