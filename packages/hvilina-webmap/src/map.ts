@@ -1,5 +1,6 @@
 import type { Point } from '@hvilina/types'
 import L from 'leaflet'
+import { PANES } from './panes'
 
 export interface MapSetup {
   centre: Point
@@ -37,6 +38,7 @@ export const createMap = (container: HTMLElement, { centre, zoom, interactive = 
     scrollWheelZoom: interactive,
   })
   map.attributionControl.setPrefix(false)
+  Object.entries(PANES).forEach(([name, zIndex]) => Object.assign(map.createPane(name).style, { zIndex }))
   // Leaflet's panes have z-indexes in the hundreds, which would otherwise cover the page's own sheets and menus.
   Object.assign(container.style, { isolation: 'isolate', fontFamily: 'inherit' })
 

@@ -1,25 +1,55 @@
-import { palettes } from '@hvilina/theme'
-import type { Point } from '@hvilina/types'
+import { CLASS_GLYPHS, CLASS_TONES, palettes, PIN, type Scheme } from '@hvilina/theme'
+import type { CarClass, Point } from '@hvilina/types'
 import L from 'leaflet'
 
+// Pins keep their light colours on a dark map too, where their white ring sets them off.
+const { light } = palettes
+
+const iconOf = (size: number, drawing: string, iconAnchor?: L.PointTuple): L.DivIcon => L.divIcon({
+  html: `<svg viewBox="0 0 ${size} ${size}" aria-hidden="true" style="display:block;overflow:visible">${drawing}</svg>`,
+  className: '',
+  iconSize: [size, size],
+  iconAnchor,
+})
+
+const SHADOW = `style="filter:drop-shadow(0 2px 2.5px ${light.text}44)"`
+
+const disc = (size: number, fill: string, ring: string): string =>
+  `<circle cx="50%" cy="50%" r="${(size - PIN.ring) / 2}" fill="${fill}" stroke="${ring}" stroke-width="${PIN.ring}" ${SHADOW}/>`
+
+export const carIcon = (carClass: CarClass, size: number, colour: string = light[CLASS_TONES[carClass]]): L.DivIcon => iconOf(
+  size,
+  `${disc(size, colour, light.surface)}
+  <path d="${CLASS_GLYPHS[carClass]}" transform="scale(${size / 42}) translate(9 9)" fill="${light.surface}" fill-rule="evenodd"/>`,
+)
+
+export const clusterIcon = (count: number, scheme: Scheme): L.DivIcon => {
+  const { surface, line, text } = palettes[scheme]
+  return iconOf(
+    PIN.clusterSize,
+    `${disc(PIN.clusterSize, surface, scheme === 'light' ? surface : line)}
+    <text x="50%" y="50%" text-anchor="middle" dominant-baseline="central" font-size="14" font-weight="700" fill="${text}">${count}</text>`,
+  )
+}
+
+export const positionIcon = (): L.DivIcon =>
+  iconOf(48, `<circle cx="50%" cy="50%" r="50%" fill="${light.brand}" opacity=".16"/>${disc(18, light.brand, light.surface)}`)
+
+export const destinationIcon = (): L.DivIcon => iconOf(
+  40,
+  `<path d="M20 39S7 26 7 15a13 13 0 0 1 26 0c0 11-13 24-13 24z" fill="${light.brand}" stroke="${light.surface}" stroke-width="2" ${SHADOW}/>
+  <circle cx="20" cy="15" r="5" fill="${light.surface}"/>`,
+  [20, 40],
+)
+
 export interface PinLook {
-  colour: string
-  /** What a screen reader says, and the tooltip. */
+  /** The tooltip. */
   label: string
+  carClass?: CarClass
+  /** In place of the class's own. */
+  colour?: string
 }
 
-const PIN_PX = 32
-const WHITE = palettes.light.surface
-
-/** A car seen from the front, on a 32 × 32 square. */
-const CAR_GLYPH = 'M12 9.5h8q1 0 1.4 1l1.6 4.5v6.5q0 1-1 1h-1q-1 0-1-1v-.7h-8v.7q0 1-1 1h-1q-1 0-1-1V15l1.6-4.5q.4-1 1.4-1z'
-  + 'm.2 1.4-1.2 3.4h10l-1.2-3.4zM11.9 16.4a1.1 1.1 0 1 0 .01 0zm8.2 0a1.1 1.1 0 1 0 .01 0z'
-
-/** One car that the page is about. */
-export const carPin = (point: Point, { colour, label }: PinLook): L.Marker => {
-  const html = `<svg viewBox="0 0 32 32" aria-hidden="true" style="filter:drop-shadow(0 2px 3px ${palettes.light.text}55)">
-    <circle cx="16" cy="16" r="14.5" fill="${colour}" stroke="${WHITE}" stroke-width="2.5"/>
-    <path d="${CAR_GLYPH}" fill="${WHITE}" fill-rule="evenodd"/>
-  </svg>`
-  return L.marker(point, { icon: L.divIcon({ html, className: '', iconSize: [PIN_PX, PIN_PX] }), title: label, keyboard: false })
-}
+/** One car that a page is about. */
+export const carPin = (point: Point, { label, carClass = 'economy', colour }: PinLook): L.Marker =>
+  L.marker(point, { icon: carIcon(carClass, PIN.size, colour), title: label, keyboard: false })

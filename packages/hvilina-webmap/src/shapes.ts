@@ -5,16 +5,20 @@ import L from 'leaflet'
 export const zoneStyle = (kind: ZoneKind, scheme: Scheme): L.PathOptions => {
   const { brand, muted, danger } = palettes[scheme]
   return {
-    start_finish: { color: brand, weight: 1.5, fillOpacity: 0.04 },
+    start_finish: { color: brand, weight: 1.5, fillOpacity: 0.035 },
     travel: { color: muted, weight: 1.5, dashArray: '6 6', fill: false },
     no_parking: { color: danger, weight: 1.5, dashArray: '4 4', fillOpacity: 0.14 },
   }[kind]
 }
 
 /** Zones as a backdrop: clicks go through them. */
-export const zonesLayer = (zones: Pick<Zone, 'kind' | 'polygon'>[], scheme: Scheme): L.FeatureGroup =>
-  L.featureGroup(zones.map(({ kind, polygon }) => L.geoJSON(polygon, { style: zoneStyle(kind, scheme), interactive: false })))
-    .on('add', ({ target }) => target.bringToBack())
+export const zonesLayer = (zones: Pick<Zone, 'kind' | 'polygon'>[], scheme: Scheme): L.FeatureGroup => {
+  const shapes = zones.flatMap(({ kind, polygon }) => {
+    const draw = (style: L.PathOptions): L.Layer => L.geoJSON(polygon, { ...zoneStyle(kind, scheme), ...style, interactive: false })
+    return kind === 'start_finish' ? [draw({ stroke: false, pane: 'shade' }), draw({ fill: false })] : [draw({})]
+  })
+  return L.featureGroup(shapes).on('add', ({ target }) => target.bringToBack())
+}
 
 /** The way that a trip took, with a ring where it began. */
 export const trackLayer = (points: Point[], scheme: Scheme): L.Layer => {

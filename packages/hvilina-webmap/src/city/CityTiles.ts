@@ -37,7 +37,7 @@ const paintPoint = ({ context, origin, scale }: Sheet, { bounds, name }: Figure,
 /** Paints GeoJSON onto canvas tiles, so that panning moves finished pictures and draws only what comes into view. */
 export default class CityTiles extends L.GridLayer {
   constructor(private readonly figures: FiguresByPen, private readonly colours: MapColours, options: L.GridLayerOptions) {
-    super({ ...options, tileSize: TILE_PX, updateWhenIdle: false, updateWhenZooming: false })
+    super({ ...options, pane: 'city', tileSize: TILE_PX, updateWhenIdle: false, updateWhenZooming: false })
   }
 
   protected override createTile(coords: L.Coords): HTMLElement {
@@ -45,7 +45,7 @@ export default class CityTiles extends L.GridLayer {
     const context = canvas.getContext('2d')
     if (context) {
       context.scale(DENSITY, DENSITY)
-      Object.assign(context, { lineCap: 'round', lineJoin: 'round', textAlign: 'center', font: '10px "Manrope Variable", sans-serif' })
+      Object.assign(context, { lineCap: 'round', lineJoin: 'round', textAlign: 'center', font: '11px "Manrope Variable", sans-serif' })
       this.paint({ context, origin: coords.multiplyBy(TILE_PX), scale: 2 ** coords.z }, coords.z)
     }
     return canvas

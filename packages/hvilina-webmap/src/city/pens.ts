@@ -12,12 +12,12 @@ export const PENS = {
   green: { colour: 'green', width: 2, fromZoom: 8 },
   stream: { colour: 'water', width: 1.6, fromZoom: 12 },
   water: { colour: 'water', width: 5, fromZoom: 8 },
-  driveway: { colour: 'street', width: 0.9, fromZoom: 14 },
-  lane: { colour: 'street', width: 1.7, fromZoom: 11 },
-  street: { colour: 'street', width: 2.8, fromZoom: 10 },
-  mainStreet: { colour: 'street', width: 4.2, fromZoom: 9 },
-  avenue: { colour: 'avenue', width: 7, fromZoom: 0 },
-  station: { colour: 'label', width: 3, fromZoom: 15 },
+  driveway: { colour: 'street', width: 1, fromZoom: 15 },
+  lane: { colour: 'street', width: 2, fromZoom: 11 },
+  street: { colour: 'street', width: 3.4, fromZoom: 10 },
+  mainStreet: { colour: 'street', width: 5.2, fromZoom: 9 },
+  avenue: { colour: 'avenue', width: 7.5, fromZoom: 0 },
+  station: { colour: 'label', width: 3, fromZoom: 16 },
 } as const satisfies Record<string, Pen>
 
 /** By OpenStreetMap's `highway` classes. Any other road is a lane. */

@@ -1,0 +1,14 @@
+import type { Point } from '@hvilina/types'
+
+/** Places that are the same on the sketch and on a real map of Minsk. */
+export const LANDMARKS = {
+  /** Where the test driver stands at first. */
+  upperTown: { lat: 53.9036, lng: 27.5572 },
+  station: { lat: 53.8915, lng: 27.5510 },
+  library: { lat: 53.9330, lng: 27.6440 },
+  arena: { lat: 53.9365, lng: 27.4850 },
+  airport: { lat: 53.8898, lng: 28.0330 },
+  barysaw: { lat: 54.2279, lng: 28.5050 },
+  /** Past the border, on the road to Vilnius. */
+  lithuania: { lat: 54.5800, lng: 25.5500 },
+} as const satisfies Record<string, Point>
