@@ -9,6 +9,8 @@ const light = {
   page: '#F4F6FA',
   surface: '#FFFFFF',
   line: '#E3E6EE',
+  /** The edge of a control, at 3:1 to the surface. */
+  outline: '#868EA3',
   success: '#087A52',
   successTint: '#E0F5EC',
   warning: '#A85207',
@@ -30,6 +32,7 @@ const dark: Palette = {
   page: '#171C2C',
   surface: '#20263A',
   line: '#313A56',
+  outline: '#737D99',
   success: '#4FD1A0',
   successTint: '#153A2F',
   warning: '#F5A95B',
@@ -40,7 +43,24 @@ const dark: Palette = {
   dangerTint: '#45222B',
 }
 
+/** The colours that carry a meaning. Each has a tint to stand on. */
+export type Tone = 'brand' | 'success' | 'warning' | 'premium' | 'danger'
+
 export const palettes: Record<Scheme, Palette> = { light, dark }
 
 /** The palette colour of each car class. */
 export const CLASS_TONES = { economy: 'success', comfort: 'warning', premium: 'premium' } as const
+
+/** What looks the same in both schemes. */
+export const fixedColours = {
+  white: '#FFFFFF',
+  ink: '#121829',
+  scrim: 'rgba(10, 14, 26, 0.55)',
+  shadow: 'rgba(18, 24, 41, 0.16)',
+  star: '#F2A60D',
+  carBody: '#FBFCFE',
+  carEdge: '#C5CBDA',
+  carGlass: '#27304A',
+  headlight: '#FFD166',
+  tailLight: '#EF4B55',
+} as const

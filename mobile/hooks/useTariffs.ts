@@ -1,0 +1,8 @@
+import { fleetApi, type Tariff } from '@hvilina/types'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { KEPT_OFFLINE } from '@/services/offlineCache'
+import { queryOf } from '@/services/queries'
+
+const useTariffs = (): UseQueryResult<Tariff[]> => useQuery({ ...queryOf(fleetApi.tariffs), ...KEPT_OFFLINE })
+
+export default useTariffs

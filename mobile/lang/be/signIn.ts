@@ -1,0 +1,18 @@
+import type en from '../en/signIn'
+import type { Translation } from '../translation'
+
+const signIn: Translation<typeof en> = {
+  title: 'Увайсці',
+  phoneIntro: 'Дашлём код у SMS. Упершыню ў Hvilina? Заадно створым акаўнт.',
+  phone: 'Нумар тэлефона',
+  badPhone: 'Увядзіце мясцовы мабільны нумар цалкам, з кодам аператара.',
+  getCode: 'Атрымаць код',
+  codeIntro: 'Мы даслалі код на %{phone}.',
+  code: 'Код з SMS',
+  shortCode: 'Увядзіце ўсе %{length} лічбаў.',
+  resend: 'Даслаць новы код',
+  resent: 'Новы код ужо ў дарозе.',
+  changePhone: 'Змяніць нумар',
+}
+
+export default signIn

@@ -1,0 +1,3 @@
+const disputes = {} as const
+
+export default disputes

@@ -1,0 +1,5 @@
+const map = {
+  carPin: '%{model}, %{carClass}, %{plate}',
+} as const
+
+export default map

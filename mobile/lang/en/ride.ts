@@ -1,0 +1,3 @@
+const ride = {} as const
+
+export default ride

@@ -1,0 +1,20 @@
+import type en from '../en/menu'
+import type { Translation } from '../translation'
+
+const menu: Translation<typeof en> = {
+  title: 'Меню',
+  pitch: 'Машина на минуты',
+  pitchText: 'Топливо, парковка и страховка включены. Без залога.',
+  profile: 'Профиль',
+  register: 'Завершить регистрацию',
+  registerText: 'Добавьте права, чтобы начать ездить.',
+  application: 'Статус заявки',
+  history: 'История',
+  cards: 'Банковские карты',
+  bonuses: 'Бонусы',
+  inbox: 'Уведомления',
+  tariffs: 'Тарифы и Pass',
+  help: 'Помощь',
+}
+
+export default menu

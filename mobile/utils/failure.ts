@@ -1,0 +1,24 @@
+import type { ApiError, ErrorCode } from '@hvilina/types'
+import { translate } from '@/lang/i18n'
+
+type LocalCode = 'unreachable' | 'timeout' | 'no_position'
+
+/** An error whose message is fit to show: the server's own, or one of the app's. */
+export class Failure extends Error {
+  readonly code: ErrorCode | LocalCode
+  readonly details: ApiError['details']
+
+  constructor(cause: ApiError | LocalCode) {
+    const refused = typeof cause === 'object'
+    super(refused ? cause.message : translate(`common.failure.${cause}`))
+    this.code = refused ? cause.code : cause
+    this.details = refused ? cause.details : undefined
+  }
+}
+
+export const failedWith = (error: unknown, ...codes: Failure['code'][]): boolean => error instanceof Failure && codes.includes(error.code)
+
+/** No answer came, so the server may or may not have acted. */
+export const isUnanswered = (error: unknown): boolean => failedWith(error, 'unreachable', 'timeout')
+
+export const messageOf = (error: unknown): string => (error instanceof Failure ? error.message : translate('common.failure.unknown'))
