@@ -9,6 +9,8 @@ export interface Endpoint {
   params?: z.ZodObject
   query?: z.ZodObject
   body?: z.ZodType
+  /** The most that the JSON body may weigh, where 16 kB is not enough. */
+  bodyBytes?: number
   /** The request is multipart, with one file of at most this many bytes in the field `file`. */
   uploadBytes?: number
   /** The JSON answer, sent with 200. An operation with neither this nor `download` answers 204. */

@@ -28,6 +28,7 @@ export const RENTAL_ERRORS = {
   car_no_reply: 504,
   bad_end_time: 400,
   no_fuel_card: 409,
+  enough_fuel: 409,
 } as const
 
 export const rentalStateSchema = z.enum(['booked', 'waiting_paid', 'inspecting', 'driving', 'parked', 'finished', 'cancelled'])

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { textSchema } from '../common'
 
+export const OFFICE_COOKIE = 'hvilina_office'
+
 export const roleSchema = z.enum(['support', 'fleet', 'admin'])
 export type Role = z.infer<typeof roleSchema>
 

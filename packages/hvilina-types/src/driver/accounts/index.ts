@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { byIdSchema, idSchema, instantSchema, kopecksSchema, languageSchema, plainDateSchema, textSchema } from '../common'
-import type { Api } from '../endpoint'
+import { byIdSchema, idSchema, instantSchema, kopecksSchema, languageSchema, plainDateSchema, textSchema } from '../../common'
+import type { Api } from '../../endpoint'
 
 export const ACCOUNT_ERRORS = {
   user_blocked: 403,

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { countSchema, idSchema, instantSchema, kopecksSchema } from '../common'
-import type { Api } from '../endpoint'
-import { carClassSchema } from './fleet'
+import { countSchema, idSchema, instantSchema, kopecksSchema } from '../../common'
+import type { Api } from '../../endpoint'
+import { carClassSchema } from '../fleet'
 
 export const BILLING_ERRORS = {
   debt_open: 409,

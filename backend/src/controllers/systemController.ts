@@ -1,0 +1,10 @@
+import type { systemApi } from '@hvilina/types'
+import { ping } from '../models/database'
+import type { Controller } from './controller'
+
+export const health: Controller<typeof systemApi.health> = async (ctx) => {
+  await ping(ctx.db)
+  return { ok: true }
+}
+
+export const settings: Controller<typeof systemApi.settings> = (ctx) => ({ country: ctx.config.country, passesOnSale: false })

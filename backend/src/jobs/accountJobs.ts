@@ -1,0 +1,5 @@
+import type { Job } from './job'
+
+const accountJobs: Job[] = []
+
+export default accountJobs

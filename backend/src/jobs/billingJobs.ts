@@ -1,0 +1,5 @@
+import type { Job } from './job'
+
+const billingJobs: Job[] = []
+
+export default billingJobs

@@ -1,0 +1,5 @@
+import type { Job } from './job'
+
+const radarJobs: Job[] = []
+
+export default radarJobs

@@ -1,0 +1,5 @@
+import type { Job } from './job'
+
+const staffJobs: Job[] = []
+
+export default staffJobs

@@ -1,0 +1,60 @@
+import { sql } from 'kysely'
+import type { Db } from '../database'
+import type { CarRow, CarStatus } from './tables'
+
+const LISTED = ['id', 'plate', 'model', 'class', 'body', 'lat', 'lng', 'fuelPct', 'fullRangeKm', 'state', 'updatedAt'] as const
+
+export const listFree = (db: Db): Promise<Pick<CarRow, typeof LISTED[number]>[]> =>
+  // Cars of one model side by side compress better.
+  db.selectFrom('cars').select(LISTED).where('state', '=', 'free').orderBy('model').orderBy('plate').execute()
+
+export const find = (db: Db, id: string): Promise<CarRow | undefined> =>
+  db.selectFrom('cars').selectAll().where('id', '=', id).executeTakeFirst()
+
+export const lock = (db: Db, id: string): Promise<CarRow | undefined> =>
+  db.selectFrom('cars').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
+
+/** Whoever locks several cars takes them in the order of their ids. */
+export const lockByTelematicsIds = (db: Db, telematicsIds: string[]): Promise<CarRow[]> =>
+  db.selectFrom('cars').selectAll().where('telematicsId', '=', sql<string>`ANY(${telematicsIds})`).orderBy('id').forNoKeyUpdate().execute()
+
+export const lockNewlySilent = (db: Db, lastHeardMs: number): Promise<CarRow[]> =>
+  db.selectFrom('cars').selectAll().where('silent', '=', false).where('reportedMs', '<=', lastHeardMs).forNoKeyUpdate().skipLocked().execute()
+
+const STATUS_TYPES: Record<keyof CarStatus | 'lat' | 'lng' | 'updatedAt', string> = {
+  state: 'text',
+  serviceReason: 'text',
+  hold: 'text',
+  silent: 'boolean',
+  rentalCount: 'integer',
+  updatedAt: 'timestamptz',
+  lat: 'float8',
+  lng: 'float8',
+  fuelPct: 'integer',
+  lowestFuelPct: 'integer',
+  odometerKm: 'float8',
+  trackedKm: 'float8',
+  locked: 'boolean',
+  doorsClosed: 'boolean',
+  ignitionOff: 'boolean',
+  reportedMs: 'bigint',
+  placedMs: 'bigint',
+  jump: 'jsonb',
+  runCount: 'integer',
+  ranMs: 'bigint',
+  abroad: 'boolean',
+  crossingCount: 'integer',
+  commandInFlight: 'bigint',
+  openUnlock: 'bigint',
+  unlockSeen: 'boolean',
+}
+const STATUS_FIELDS = Object.keys(STATUS_TYPES)
+const STATUS_RECORD = sql.raw(Object.entries(STATUS_TYPES).map(([field, type]) => `"${field}" ${type}`).join())
+const STATUS_ASSIGNMENTS = sql.raw(STATUS_FIELDS.map((field) => `${field.replace(/[A-Z]/g, '_$&')} = saved."${field}"`).join())
+
+/** Stores the status of any number of cars, which the caller has locked, in one statement. */
+export const saveStatus = (db: Db, cars: CarRow[]): Promise<unknown> => sql`
+  UPDATE cars SET ${STATUS_ASSIGNMENTS}
+  FROM json_to_recordset(${JSON.stringify(cars)}) AS saved(id text, ${STATUS_RECORD})
+  WHERE cars.id = saved.id AND cars.id = ANY(${cars.map(({ id }) => id)})
+`.execute(db)

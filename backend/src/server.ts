@@ -1,0 +1,79 @@
+import { createServer } from 'node:http'
+import { promisify } from 'node:util'
+import type pg from 'pg'
+import createApp from './app'
+import type { Config } from './config/config'
+import jobs from './jobs'
+import { startScheduler } from './jobs/scheduler'
+import { createVoices } from './lang/i18n'
+import { createDb, createPool, migrate } from './models/database'
+import { createLimiter } from './models/rateLimits'
+import type { Adapters } from './ports'
+import type { Context } from './services/context'
+import { createBackground } from './utils/background'
+import { createBatcher } from './utils/batcher'
+import listen from './utils/listen'
+import type { Logger } from './utils/logger'
+import { createMemo } from './utils/memo'
+import { createSignals } from './utils/signals'
+import { createVault } from './utils/vault'
+
+export interface RunningServer {
+  port: number
+  ctx: Context
+  /** Resolves once all that the server has heard or begun so far shows through the API. */
+  settle: () => Promise<void>
+  /** Settles, runs every job that is due by the clock, and settles again. */
+  catchUp: () => Promise<void>
+  /** Lets requests and commands in flight finish first. The adapters are their maker's to close. */
+  close: () => Promise<void>
+}
+
+const createContext = (config: Config, adapters: Adapters, log: Logger, pool: pg.Pool): Context => {
+  const vault = createVault(config.secret)
+  const ctx: Context = {
+    ...adapters,
+    config,
+    log,
+    vault,
+    db: createDb(pool),
+    voices: createVoices(config.country),
+    limiter: createLimiter(pool, config.sharedLimitScale, vault.fingerprint),
+    memo: createMemo(),
+    background: createBackground(log),
+    telemetry: createBatcher({ lingerMs: 50, maxBatch: 2000, handle: async () => {} }),
+    verdicts: createSignals(),
+  }
+  return ctx
+}
+
+/** Migrates the database, then serves the API, listens to the cars and runs the jobs. */
+export const startServer = async (config: Config, adapters: Adapters, log: Logger): Promise<RunningServer> => {
+  const pool = createPool(config.databaseUrl, config.databasePoolSize, log)
+  const ctx = createContext(config, adapters, log, pool)
+  const http = createServer(createApp(ctx))
+  const port = await migrate(ctx.db).then(() => listen(http, config.host, config.port)).catch(async (error: unknown) => {
+    await pool.end()
+    throw error
+  })
+  const scheduler = startScheduler(ctx, jobs)
+
+  const settle = async (): Promise<void> => {
+    await ctx.telemetry.flush()
+    await ctx.background.idle()
+    ctx.memo.clear()
+  }
+
+  return {
+    port,
+    ctx,
+    settle,
+    catchUp: () => settle().then(scheduler.runAll).then(settle),
+    close: async () => {
+      await promisify(http.close.bind(http))()
+      await scheduler.stop()
+      await settle()
+      await pool.end()
+    },
+  }
+}

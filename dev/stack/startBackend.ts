@@ -1,0 +1,71 @@
+import folderPhotoStore from '@hvilina/backend/adapters/folderPhotoStore'
+import { connectCarLink } from '@hvilina/backend/adapters/mqttCarLink'
+import type { Config } from '@hvilina/backend/config/config'
+import type { Adapters } from '@hvilina/backend/ports/index'
+import { type RunningServer, startServer } from '@hvilina/backend/server'
+import { createLogger, type Logger } from '@hvilina/backend/utils/logger'
+import { BELARUS } from '@hvilina/types'
+import { startBroker } from '../standins/broker'
+import { createDevClock, type DevClock } from '../standins/clock'
+import { createDatabaseIfMissing } from '../standins/database'
+import { createSmsInbox, type SmsInbox } from '../standins/smsInbox'
+
+export const DEV_CONFIG: Omit<Config, 'databaseUrl'> = {
+  host: '127.0.0.1',
+  port: 0,
+  publicUrl: 'http://localhost',
+  databasePoolSize: 10,
+  secret: 'a secret for development only, known to everyone',
+  country: BELARUS,
+  seller: { name: 'Hvilina (a made-up seller)', taxId: '000000000', address: '1 Made-up Street, Minsk', email: 'hello@hvilina.example' },
+  vatPct: 20,
+  trustedProxies: 0,
+  corsOrigins: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/],
+  // Every simulated driver calls from one address.
+  sharedLimitScale: 100_000,
+}
+
+export interface BackendOptions {
+  config: Partial<Config> & Pick<Config, 'databaseUrl'>
+  photoFolder: string
+  clock?: DevClock
+  log?: Logger
+  /** Wraps or replaces adapters, to watch them or make them fail. */
+  adapt?: (adapters: Adapters) => Adapters
+}
+
+export interface DevBackend extends RunningServer {
+  url: string
+  brokerUrl: string
+  clock: DevClock
+  sms: SmsInbox
+}
+
+/** The real backend, with a stand-in for everything outside it except PostgreSQL. */
+export const startBackend = async (options: BackendOptions): Promise<DevBackend> => {
+  const { clock = createDevClock(), log = createLogger('warn'), adapt = (adapters) => adapters } = options
+  const config = { ...DEV_CONFIG, ...options.config }
+  await createDatabaseIfMissing(config.databaseUrl)
+
+  const broker = await startBroker()
+  const cars = await connectCarLink(broker.url, log)
+  const sms = createSmsInbox()
+  const closeStandins = async (): Promise<void> => {
+    await cars.close()
+    await broker.close()
+  }
+
+  const adapters = adapt({ clock, cars, sms, photos: folderPhotoStore(options.photoFolder) })
+  const server = await startServer(config, adapters, log).catch(async (error: unknown) => {
+    await closeStandins()
+    throw error
+  })
+  return {
+    ...server,
+    url: `http://127.0.0.1:${server.port}`,
+    brokerUrl: broker.url,
+    clock,
+    sms,
+    close: () => server.close().then(closeStandins),
+  }
+}
