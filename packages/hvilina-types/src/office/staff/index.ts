@@ -1,1 +1,5 @@
+export * from './audit'
+export * from './session'
+export * from './shared'
+
 export const STAFF_ERRORS = {} as const

@@ -1,0 +1,47 @@
+import { LIST_PAGE_SIZE, type Page, type Period } from '@hvilina/types'
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool, type StringReference } from 'kysely'
+import pg from 'pg'
+import AppError from '../utils/AppError'
+import { toPage } from '../utils/toPage'
+
+interface ListQuery<Sort> {
+  sort: Sort
+  order: 'asc' | 'desc'
+  cursor?: string
+}
+
+// PostgreSQL's text can't hold it, so it can't be part of a key.
+const SEPARATOR = '\0'
+const DATA_EXCEPTION = '22'
+
+/**
+ * One page of a list, by keyset, so that the last page costs as little as the first.
+ * Each sort names its keys: none may be null, the last must be unique, and a big table needs an index on them.
+ */
+export const listPage = async <Tables, From extends keyof Tables, Row, Sort extends string>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  { sort, order, cursor }: ListQuery<Sort>,
+  sorts: NoInfer<Record<Sort, (StringReference<Tables, From> | Expression<unknown>)[]>>,
+): Promise<Page<Row>> => {
+  const keys = sorts[sort].map((key) => (typeof key === 'string' ? sql.ref(key) : key))
+  const after = Buffer.from(cursor ?? '', 'base64url').toString().split(SEPARATOR)
+  const pastCursor = sql<SqlBool>`(${sql.join(keys)}) ${sql.raw(order === 'asc' ? '>' : '<')} (${sql.join(keys.map((_, at) => after[at] ?? ''))})`
+
+  const rows = await keys.reduce<typeof query>((sorted, key) => sorted.orderBy(key, order), cursor ? query.where(pastCursor) : query)
+    .select(sql<string[]>`ARRAY[${sql.join(keys.map((key) => sql`(${key})::text`))}]`.as('keyset'))
+    .limit(LIST_PAGE_SIZE + 1)
+    .$castTo<Row & { keyset: string[] }>()
+    .execute()
+    .catch((error: unknown) => {
+      throw cursor && error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION) ? new AppError('unreadable_request') : error
+    })
+
+  const { items, next } = toPage(rows, ({ keyset }) => Buffer.from(keyset.join(SEPARATOR)).toString('base64url'), LIST_PAGE_SIZE)
+  return { items: items.map(({ keyset, ...row }) => row as Row), next }
+}
+
+/** The condition that a timestamp column falls within a period. An open end holds for every row. */
+export const withinPeriod = (column: string, { from, to }: Period, timeZone: string): Expression<SqlBool> => sql`
+  ${from ? sql`${sql.ref(column)} >= ${from}::timestamp AT TIME ZONE ${timeZone}` : sql`true`} AND
+  ${to ? sql`${sql.ref(column)} < (${to}::date + 1)::timestamp AT TIME ZONE ${timeZone}` : sql`true`}
+`

@@ -1,0 +1,36 @@
+import { z } from 'zod'
+import { countSchema, idSchema, instantSchema } from '../../common'
+import { carClassSchema, tariffKindSchema } from '../../driver/fleet'
+import { roleSchema } from '../roles'
+
+export const AUDIT_ACTIONS = [
+  'applicant.approve', 'applicant.reject',
+  'driver.block', 'driver.unblock', 'driver.credit', 'driver.write_off',
+  'rental.unlock', 'rental.lock', 'rental.waive_arrival', 'rental.cancel', 'rental.end', 'rental.correct', 'rental.fine',
+  'dispute.answer', 'dispute.resolve',
+  'car.add', 'car.edit', 'car.import', 'car.retire', 'car.hold', 'car.release', 'car.unlock', 'car.lock',
+  'damage.add', 'damage.repair', 'damage.dismiss', 'alert.close',
+  'zone.add', 'zone.edit', 'zone.delete', 'zone.import', 'map.edit',
+  'payments.export',
+  'tariff.set', 'tariff.withdraw', 'place.add', 'place.edit', 'place.delete', 'promo.add', 'promo.edit', 'insurance.edit',
+  'operator.invite', 'operator.change_role', 'operator.disable', 'operator.enable', 'operator.reset',
+] as const
+export type AuditAction = typeof AUDIT_ACTIONS[number]
+
+/** What an action was done to, where that has a page of its own. */
+export const auditSubjectSchema = z.object({ kind: z.enum(['driver', 'rental', 'car', 'operator']), id: idSchema })
+export type AuditSubject = z.infer<typeof auditSubjectSchema>
+
+/** These outlive an account, so they hold nothing about a person. */
+export const auditDetailsSchema = z.object({
+  /** Kopecks. */
+  amount: z.int(),
+  time: instantSchema,
+  count: countSchema,
+  /** Of a thing: a zone, a place, a promo code. */
+  name: z.string(),
+  role: roleSchema,
+  carClass: carClassSchema,
+  tariffKind: tariffKindSchema,
+}).partial()
+export type AuditDetails = z.infer<typeof auditDetailsSchema>
