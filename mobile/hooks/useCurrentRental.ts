@@ -1,10 +1,13 @@
 import type { Rental } from '@hvilina/types'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { type ActiveRental, toActive } from '@/models/ride/activeRental'
 import * as RentalService from '@/services/RentalService'
 import { useSignedIn } from '@/stores/sessionStore'
 
-/** The user's active rental; `data` is null where they have none. */
-const useCurrentRental = (options: { refetchInterval?: number | false } = {}): UseQueryResult<Rental | null> =>
-  useQuery({ ...RentalService.currentQuery, enabled: useSignedIn(), select: ({ rental }) => rental, ...options })
+const select = ({ rental }: { rental: Rental | null }): ActiveRental | null => rental && toActive(rental)
+
+/** The user's active rental; `data` is null where they have none. `useRentalPoll` keeps it fresh. */
+const useCurrentRental = (): UseQueryResult<ActiveRental | null> =>
+  useQuery({ ...RentalService.currentQuery, enabled: useSignedIn(), refetchOnMount: false, select })
 
 export default useCurrentRental

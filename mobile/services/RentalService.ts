@@ -1,26 +1,55 @@
 import { isActive } from '@hvilina/rules'
 import { type Rental, rentalApi, type ReplyOf } from '@hvilina/types'
+import { queryOptions } from '@tanstack/react-query'
 import { call } from './apiClient'
 import { KEPT_OFFLINE } from './offlineCache'
-import { queryClient, queryOf } from './queries'
-import { syncClock } from './serverClock'
+import { queryClient, queryOf, refresh } from './queries'
 
-export const currentQuery = {
-  ...queryOf(rentalApi.current),
-  ...KEPT_OFFLINE,
-  queryFn: async (): Promise<ReplyOf<typeof rentalApi.current>> => {
-    const current = await call(rentalApi.current)
-    syncClock(current.serverTime)
-    return current
-  },
+/** Smaller changes of the clock's offset are the network's jitter, and would make a timer stutter. */
+const JITTER_MS = 500
+
+type Answer = ReplyOf<typeof rentalApi.current>
+
+interface Current extends Answer {
+  /** How far the server's clock is ahead of the phone's. Kept with the rental, it also serves after a restart with no network. */
+  clockOffsetMs: number
 }
 
-/** Shows every screen the rental that an action has just answered with. */
+const queryKey = [rentalApi.current.path]
+
+export const lastKnown = (): Current | undefined => queryClient.getQueryData(queryKey)
+
+const withClockOffset = (answer: Answer): Current => {
+  const known = lastKnown()?.clockOffsetMs ?? 0
+  const measured = Date.parse(answer.serverTime) - Date.now()
+  return { ...answer, clockOffsetMs: Math.abs(measured - known) > JITTER_MS ? measured : known }
+}
+
+export const currentQuery = queryOptions({ ...KEPT_OFFLINE, queryKey, queryFn: async () => withClockOffset(await call(rentalApi.current)) })
+
+/** Shows every screen what an action made of the current rental. An older answer never replaces a newer one. */
 export const remember = async (rental: Rental): Promise<void> => {
   const { id, state, serverTime } = rental
   // A poll that left before the action would bring the old state back.
-  await queryClient.cancelQueries({ queryKey: currentQuery.queryKey })
-  syncClock(serverTime)
-  queryClient.setQueryData(queryOf(rentalApi.read, { params: { id } }).queryKey, rental)
-  queryClient.setQueryData(currentQuery.queryKey, { rental: isActive(state) ? rental : null, serverTime })
+  await queryClient.cancelQueries({ queryKey })
+  const known = lastKnown()
+  if (known && known.serverTime > serverTime) {
+    return refresh(rentalApi.current)
+  }
+  if (!isActive(state)) {
+    queryClient.setQueryData(queryOf(rentalApi.read, { params: { id } }).queryKey, rental)
+  }
+  queryClient.setQueryData(queryKey, withClockOffset({ rental: isActive(state) ? rental : null, serverTime }))
+}
+
+/** Sees an action through. After a failure it reads the rental again, and fails only if the action really did not take effect. */
+export const settle = async (action: Promise<Rental>, tookEffect: (current: Rental | null) => boolean): Promise<void> => {
+  try {
+    await remember(await action)
+  } catch (error) {
+    await refresh(rentalApi.current)
+    if (!tookEffect(lastKnown()?.rental ?? null)) {
+      throw error
+    }
+  }
 }

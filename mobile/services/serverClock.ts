@@ -1,14 +1,4 @@
-/** Smaller changes are the network's jitter, and would make a timer stutter. */
-const TOLERANCE_MS = 500
-
-let offsetMs = 0
+import * as RentalService from './RentalService'
 
 /** The server's time, whatever the phone's clock is set to. */
-export const serverNow = (): number => Date.now() + offsetMs
-
-export const syncClock = (serverTime: string): void => {
-  const drift = Date.parse(serverTime) - serverNow()
-  if (Math.abs(drift) > TOLERANCE_MS) {
-    offsetMs += drift
-  }
-}
+export const serverNow = (): number => Date.now() + (RentalService.lastKnown()?.clockOffsetMs ?? 0)
