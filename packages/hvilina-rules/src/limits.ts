@@ -23,6 +23,8 @@ export const LIMITS = {
   fairMeterM: 50,
   problemMin: 5,
   problemM: 100,
+  /** How soon after the report the trip must end for the report to count. */
+  problemEndMin: 10,
   /** From this report in a week on, an operator decides. */
   problemReviewCount: 3,
 

@@ -31,6 +31,9 @@ export const RENTAL_ERRORS = {
   enough_fuel: 409,
 } as const
 
+export const NOTE_MAX_LENGTH = 1000
+const noteSchema = textSchema(NOTE_MAX_LENGTH).nullish()
+
 export const rentalStateSchema = z.enum(['booked', 'waiting_paid', 'inspecting', 'driving', 'parked', 'finished', 'cancelled'])
 export type RentalState = z.infer<typeof rentalStateSchema>
 
@@ -44,7 +47,7 @@ export type ProblemKind = z.infer<typeof problemKindSchema>
 export const problemOutcomeSchema = z.enum(['free', 'review', 'noted'])
 export type ProblemOutcome = z.infer<typeof problemOutcomeSchema>
 
-export const ratingSchema = z.object({ stars: z.int().min(1).max(5), comment: textSchema(1000).nullish() })
+export const ratingSchema = z.object({ stars: z.int().min(1).max(5), comment: noteSchema })
 export type Rating = z.infer<typeof ratingSchema>
 
 export const rentalSchema = billSchema.extend({
@@ -75,7 +78,8 @@ export const rentalSchema = billSchema.extend({
   inspected: z.boolean(),
   /** An End that got no answer, and that the trip will be backdated to if the car stays as it is. */
   unansweredEndAt: instantSchema.nullable(),
-  problem: z.object({ kind: problemKindSchema, outcome: problemOutcomeSchema }).nullable(),
+  /** The outcome holds if the trip is ended, where it began, by `endBy`. */
+  problem: z.object({ kind: problemKindSchema, outcome: problemOutcomeSchema, endBy: instantSchema.nullable() }).nullable(),
   refuelled: z.boolean(),
   rating: ratingSchema.nullable(),
   car: carSchema.pick({ id: true, plate: true, model: true, class: true, body: true }),
@@ -116,12 +120,12 @@ export type CarSide = typeof CAR_SIDES[number]
 export const inspectionSchema = z.object({
   photoIds: z.array(idSchema).length(CAR_SIDES.length),
   noNewDamage: z.boolean(),
-  damageNote: textSchema(1000).nullish(),
+  damageNote: noteSchema,
   damagePhotoId: idSchema.nullish(),
 })
 export type Inspection = z.infer<typeof inspectionSchema>
 
-export const problemSchema = z.object({ kind: problemKindSchema, note: textSchema(1000).nullish(), photoId: idSchema.nullish() })
+export const problemSchema = z.object({ kind: problemKindSchema, note: noteSchema, photoId: idSchema.nullish() })
 export type Problem = z.infer<typeof problemSchema>
 
 const commandRequestSchema = carCommandSchema.omit({ expiresAt: true }).extend({ rentalId: idSchema })
