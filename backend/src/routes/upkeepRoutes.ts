@@ -1,1 +1,37 @@
-export default []
+import { baseMapApi, carImportApi, damageApi, GBFS_FILES, gbfsApi, helpApi, officeCarApi } from '@hvilina/types'
+import * as baseMapController from '../controllers/upkeep/baseMapController'
+import * as carImportController from '../controllers/upkeep/carImportController'
+import * as damageController from '../controllers/upkeep/damageController'
+import * as fleetController from '../controllers/upkeep/fleetController'
+import * as gbfsController from '../controllers/upkeep/gbfsController'
+import { anyone, evenIfBlocked } from '../middlewares/guards'
+import staff from '../middlewares/staff'
+import { route } from './route'
+
+export default [
+  route(helpApi.knownDamage, evenIfBlocked, damageController.listForDriver),
+  ...GBFS_FILES.map((file) => route(gbfsApi[file], anyone, gbfsController.read(file))),
+
+  route(officeCarApi.list, staff('overview'), fleetController.list),
+  route(officeCarApi.spots, staff('overview'), fleetController.spots),
+  route(officeCarApi.read, staff('overview'), fleetController.read),
+  route(officeCarApi.add, staff('fleet'), fleetController.add),
+  route(officeCarApi.edit, staff('fleet'), fleetController.edit),
+  route(officeCarApi.custody, staff('drivers'), fleetController.custody),
+
+  route(carImportApi.template, staff('fleet'), carImportController.template),
+  route(carImportApi.preview, staff('fleet'), carImportController.preview),
+  route(carImportApi.run, staff('fleet'), carImportController.run),
+
+  route(damageApi.list, staff('overview'), damageController.list),
+  route(damageApi.photo, staff('overview'), damageController.photo),
+  route(damageApi.record, staff('fleet'), damageController.record),
+  route(damageApi.accept, staff('fleet'), damageController.accept),
+  route(damageApi.dismiss, staff('fleet'), damageController.dismiss),
+  route(damageApi.repair, staff('fleet'), damageController.repair),
+
+  route(baseMapApi.read, staff('overview'), baseMapController.read),
+  route(baseMapApi.setSource, staff('fleet'), baseMapController.setSource),
+  route(baseMapApi.uploadLayer, staff('fleet'), baseMapController.uploadLayer),
+  route(baseMapApi.removeLayer, staff('fleet'), baseMapController.removeLayer),
+]

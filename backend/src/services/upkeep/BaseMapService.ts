@@ -1,0 +1,28 @@
+import { MINUTE_MS } from '@hvilina/rules'
+import type { MapLayer, MapLayerKind, MapSource, Operator } from '@hvilina/types'
+import type { Db } from '../../models/database'
+import * as baseMapModel from '../../models/upkeep/baseMapModel'
+import { orNotFound } from '../../utils/AppError'
+import { type PackedJson, packJson } from '../../utils/packedJson'
+import { type Context, inTransaction } from '../context'
+import * as AuditService from '../staff/AuditService'
+
+const changeMap = async (ctx: Context, operator: Operator, reason: string, change: (db: Db) => Promise<unknown>): Promise<void> => {
+  await inTransaction(ctx, async (tx) => {
+    await change(tx.db)
+    await AuditService.record(tx, operator, { action: 'map.edit', reason })
+  })
+  ctx.memo.clear()
+}
+
+export const read = (ctx: Context): Promise<PackedJson> =>
+  ctx.memo.get('base map', MINUTE_MS, async () => packJson(await baseMapModel.read(ctx.db)))
+
+export const setSource = (ctx: Context, operator: Operator, source: MapSource, reason: string): Promise<void> =>
+  changeMap(ctx, operator, reason, (db) => baseMapModel.saveSource(db, source))
+
+export const setLayer = (ctx: Context, operator: Operator, layer: MapLayer, reason: string): Promise<void> =>
+  changeMap(ctx, operator, reason, (db) => baseMapModel.saveLayer(db, layer))
+
+export const removeLayer = (ctx: Context, operator: Operator, kind: MapLayerKind, reason: string): Promise<void> =>
+  changeMap(ctx, operator, reason, (db) => baseMapModel.removeLayer(db, kind).then(orNotFound))

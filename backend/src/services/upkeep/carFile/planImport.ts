@@ -1,0 +1,74 @@
+import { plateKey } from '@hvilina/format'
+import type { CarImport, CarPapers, ImportEffect } from '@hvilina/types'
+import type { Voice } from '../../../lang/i18n'
+import type { CarRecord } from '../../../models/upkeep/fleetModel'
+import type { Vault } from '../../../utils/vault'
+import { type FiledPapers, readPapers } from './readPapers'
+import type { TableRow } from './readTable'
+
+export interface ImportStep {
+  row: number
+  effect: ImportEffect
+  papers: CarPapers
+  known: CarRecord | undefined
+}
+
+export interface ImportPlan {
+  steps: ImportStep[]
+  faults: CarImport['faults']
+}
+
+const COMPARED = ['model', 'class', 'body', 'telematicsId', 'fullRangeKm'] as const
+
+const effectOf = (papers: CarPapers, known: CarRecord | undefined, vault: Vault): ImportEffect => {
+  if (!known) {
+    return 'added'
+  }
+  if (known.hold === 'retired') {
+    return 'retired'
+  }
+  const samePin = !papers.fuelPin || (known.fuelPinSealed !== null && vault.open(known.fuelPinSealed) === papers.fuelPin)
+  return samePin && COMPARED.every((field) => papers[field] === known[field]) ? 'unchanged' : 'changed'
+}
+
+/** Commands must reach the unit that a rental began with. */
+export const swapsUnitMidRental = (known: CarRecord, { telematicsId }: FiledPapers): boolean =>
+  known.telematicsId !== telematicsId && (known.state === 'booked' || known.state === 'in_trip')
+
+/** Holds the rows of a file against each other and against the fleet on record. */
+export const planImport = (rows: TableRow[], fleet: CarRecord[], vault: Vault, voice: Voice): ImportPlan => {
+  const byPlate = new Map(fleet.map((car) => [car.plateKey, car]))
+  const byUnit = new Map(fleet.map((car) => [car.telematicsId, car]))
+  const plateRows = new Map<string, number>()
+  const unitRows = new Map<string, number>()
+
+  const repeatOf = (seen: Map<string, number>, key: string, value: string, row: number): string | undefined => {
+    const earlier = seen.get(key)
+    seen.set(key, earlier ?? row)
+    return earlier ? voice.say('carFile.fault.repeated', { value, row: earlier }) : undefined
+  }
+
+  const clashesOf = (papers: FiledPapers, known: CarRecord | undefined, row: number): string[] => {
+    const fitted = byUnit.get(papers.telematicsId)
+    return [
+      repeatOf(plateRows, plateKey(papers.plate), papers.plate, row),
+      repeatOf(unitRows, papers.telematicsId, papers.telematicsId, row),
+      fitted && fitted !== known && voice.say('error.unit_taken', { plate: fitted.plate }),
+      known && swapsUnitMidRental(known, papers) && voice.say('error.car_rented'),
+    ].filter((clash) => typeof clash === 'string')
+  }
+
+  const plan: ImportPlan = { steps: [], faults: [] }
+  for (const tableRow of rows) {
+    const { row } = tableRow
+    const { papers: filed, faults: own } = readPapers(tableRow, voice)
+    const known = filed && byPlate.get(plateKey(filed.plate))
+    const faults = filed ? clashesOf(filed, known, row) : own
+    plan.faults.push(...faults.map((message) => ({ row, message })))
+    if (filed && faults.length === 0) {
+      const papers = { ...filed, body: filed.body ?? known?.body ?? 'saloon' }
+      plan.steps.push({ row, papers, known, effect: effectOf(papers, known, vault) })
+    }
+  }
+  return plan
+}

@@ -1,0 +1,12 @@
+import { isUtf8 } from 'node:buffer'
+import AppError from '../../utils/AppError'
+
+/** The text of an uploaded file, without its byte-order mark. */
+const decodeFile = (file: Buffer): string => {
+  if (!isUtf8(file)) {
+    throw new AppError('not_utf8')
+  }
+  return new TextDecoder().decode(file)
+}
+
+export default decodeFile
