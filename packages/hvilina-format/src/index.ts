@@ -1,4 +1,5 @@
 export * from './formatter'
+export * from './parseMoney'
 export * from './phones'
 export * from './plates'
 export * from './stopwatch'

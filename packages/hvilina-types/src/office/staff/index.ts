@@ -1,4 +1,5 @@
 export * from './audit'
+export * from './search'
 export * from './session'
 export * from './shared'
 

@@ -1,0 +1,5 @@
+import type { PageRoute } from '@/models/PageRoute'
+
+const fleetRoutes: PageRoute[] = []
+
+export default fleetRoutes

@@ -1,0 +1,5 @@
+import type { PageRoute } from '@/models/PageRoute'
+
+const supportRoutes: PageRoute[] = []
+
+export default supportRoutes
