@@ -1,4 +1,6 @@
 import folderPhotoStore from '@hvilina/backend/adapters/folderPhotoStore'
+import httpPaymentProvider from '@hvilina/backend/adapters/httpPaymentProvider'
+import httpPurchaseVerifier from '@hvilina/backend/adapters/httpPurchaseVerifier'
 import { connectCarLink } from '@hvilina/backend/adapters/mqttCarLink'
 import type { Config } from '@hvilina/backend/config/config'
 import type { Adapters } from '@hvilina/backend/ports/index'
@@ -8,7 +10,9 @@ import { BELARUS } from '@hvilina/types'
 import { startBroker } from '../standins/broker'
 import { createDevClock, type DevClock } from '../standins/clock'
 import { createDatabaseIfMissing } from '../standins/database'
+import { type LocalProvider, startProvider } from '../standins/provider/startProvider'
 import { createSmsInbox, type SmsInbox } from '../standins/smsInbox'
+import { startVerifier } from '../standins/store/startVerifier'
 
 export const DEV_CONFIG: Omit<Config, 'databaseUrl'> = {
   host: '127.0.0.1',
@@ -39,6 +43,7 @@ export interface DevBackend extends RunningServer {
   brokerUrl: string
   clock: DevClock
   sms: SmsInbox
+  provider: LocalProvider
 }
 
 /** The real backend, with a stand-in for everything outside it except PostgreSQL. */
@@ -50,12 +55,21 @@ export const startBackend = async (options: BackendOptions): Promise<DevBackend>
   const broker = await startBroker()
   const cars = await connectCarLink(broker.url, log)
   const sms = createSmsInbox()
+  const provider = await startProvider(config, log)
+  const verifier = await startVerifier()
   const closeStandins = async (): Promise<void> => {
     await cars.close()
-    await broker.close()
+    await Promise.all([broker.close(), provider.close(), verifier.close()])
   }
 
-  const adapters = adapt({ clock, cars, sms, photos: folderPhotoStore(options.photoFolder) })
+  const adapters = adapt({
+    clock,
+    cars,
+    sms,
+    photos: folderPhotoStore(options.photoFolder),
+    payments: httpPaymentProvider(provider),
+    purchases: httpPurchaseVerifier(verifier),
+  })
   const server = await startServer(config, adapters, log).catch(async (error: unknown) => {
     await closeStandins()
     throw error

@@ -1,7 +1,18 @@
 import { randomInt } from 'node:crypto'
 import * as SessionService from '@hvilina/backend/services/accounts/SessionService'
+import * as BonusService from '@hvilina/backend/services/billing/BonusService'
+import * as CardService from '@hvilina/backend/services/billing/CardService'
+import * as PassService from '@hvilina/backend/services/billing/PassService'
+import { inTransaction } from '@hvilina/backend/services/context'
 import newId from '@hvilina/backend/utils/newId'
+import type { CarClass, Card, Pass } from '@hvilina/types'
+import type { CardOutcome } from '../standins/provider/testCards'
 import type { DevBackend } from './startBackend'
+
+const PASS_DAYS = 30
+const CARD_YEARS = 3
+
+type Backend = Pick<DevBackend, 'ctx' | 'provider'>
 
 export interface TestDriver {
   id: string
@@ -9,16 +20,45 @@ export interface TestDriver {
   token: string
 }
 
+export interface TestDriverOptions {
+  card?: CardOutcome | 'none'
+  bonusBalance?: number
+  phone?: string
+  fullName?: string
+}
+
+/** Links a test card, as if the driver had typed it into the provider's form. */
+export const linkTestCard = async ({ ctx, provider }: Backend, userId: string, outcome: CardOutcome): Promise<Card> => {
+  const expiry = { expMonth: 12, expYear: ctx.clock.now().getFullYear() + CARD_YEARS }
+  const { providerToken } = await provider.book.addCard(userId, outcome, expiry)
+  return CardService.link(ctx, userId, providerToken)
+}
+
+export const givePass = ({ ctx }: Backend, userId: string, pass: { class: CarClass, minutes: number, days?: number }): Promise<Pass> =>
+  PassService.grant(ctx, userId, newId(), { days: PASS_DAYS, price: 0, ...pass })
+
 /** An approved, made-up driver with a session. */
-export const createTestDriver = async ({ ctx }: DevBackend): Promise<TestDriver> => {
-  const driver = { id: newId(), phone: `+37544${randomInt(1_000_000, 10_000_000)}` }
-  await ctx.db.insertInto('users').values({
-    ...driver,
-    status: 'approved',
-    fullName: 'Test Driver',
-    birthDate: '1990-05-17',
-    licenceIssued: '2012-03-01',
-    createdAt: ctx.clock.now(),
-  }).execute()
-  return { ...driver, token: await SessionService.open(ctx, driver.id) }
+export const createTestDriver = async (backend: Backend, options: TestDriverOptions = {}): Promise<TestDriver> => {
+  const { card = 'ok', bonusBalance = 0, phone = `+37544${randomInt(1_000_000, 10_000_000)}`, fullName = 'Test Driver' } = options
+  const { ctx } = backend
+  const id = newId()
+  const licence = `TD${phone.slice(-9)}`
+  await inTransaction(ctx, async (tx) => {
+    await tx.db.insertInto('users').values({
+      id,
+      phone,
+      fullName,
+      status: 'approved',
+      birthDate: '1990-05-17',
+      licenceSealed: tx.vault.seal(licence),
+      licenceHash: tx.vault.fingerprint(licence),
+      licenceIssued: '2012-03-01',
+      createdAt: tx.clock.now(),
+    }).execute()
+    await BonusService.credit(tx, { userId: id, amount: bonusBalance, reason: 'welcome', source: newId() })
+  })
+  if (card !== 'none') {
+    await linkTestCard(backend, id, card)
+  }
+  return { id, phone, token: await SessionService.open(ctx, id) }
 }

@@ -7,4 +7,5 @@ export const health: Controller<typeof systemApi.health> = async (ctx) => {
   return { ok: true }
 }
 
-export const settings: Controller<typeof systemApi.settings> = (ctx) => ({ country: ctx.config.country, passesOnSale: false })
+export const settings: Controller<typeof systemApi.settings> = ({ config, purchases }) =>
+  ({ country: config.country, passesOnSale: purchases !== undefined })

@@ -1,11 +1,15 @@
 import type { CarLink } from './carLink'
 import type { Clock } from './clock'
+import type { PaymentProvider } from './paymentProvider'
 import type { PhotoStore } from './photoStore'
+import type { PurchaseVerifier } from './purchaseVerifier'
 import type { SmsGateway } from './smsGateway'
 
 export type * from './carLink'
 export type * from './clock'
+export type * from './paymentProvider'
 export type * from './photoStore'
+export type * from './purchaseVerifier'
 export type * from './smsGateway'
 
 /** The outside world, as an entry point hands it in. */
@@ -14,4 +18,7 @@ export interface Adapters {
   cars: CarLink
   sms: SmsGateway
   photos: PhotoStore
+  payments: PaymentProvider
+  /** Without it, Passes are not on sale. */
+  purchases?: PurchaseVerifier
 }

@@ -1,39 +1,27 @@
-import { z } from 'zod'
-import { countSchema, idSchema, instantSchema, kopecksSchema } from '../../common'
-import type { Api } from '../../endpoint'
-import { carClassSchema } from '../fleet'
+export * from './bonuses'
+export * from './cards'
+export * from './charges'
+export * from './passes'
+export * from './receipts'
 
 export const BILLING_ERRORS = {
   debt_open: 409,
   no_card: 409,
+  charge_pending: 409,
+  card_unconfirmed: 400,
+  payments_down: 503,
+  passes_not_on_sale: 409,
+  store_down: 503,
+  purchase_unconfirmed: 400,
+  purchase_used: 409,
+  promo_needs_approval: 409,
+  promo_unknown: 404,
+  promo_early: 409,
+  promo_over: 409,
+  promo_used: 409,
+  no_receipt: 404,
+  charge_changed: 409,
+  not_lower: 400,
+  no_debt: 409,
+  account_deleted: 409,
 } as const
-
-export const chargeStatusSchema = z.enum(['pending', 'paid', 'failed', 'debt'])
-export type ChargeStatus = z.infer<typeof chargeStatusSchema>
-
-/** How a closed rental was paid for. */
-export const paymentSchema = z.object({
-  chargeStatus: chargeStatusSchema,
-  bonusUsed: kopecksSchema,
-  /** What the card pays: the cost less the bonuses. */
-  cash: kopecksSchema,
-  card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
-  receiptNumber: z.string().nullable(),
-}).meta({ id: 'Payment' })
-export type Payment = z.infer<typeof paymentSchema>
-
-export const passSchema = z.object({
-  id: idSchema,
-  userId: idSchema,
-  minutesTotal: countSchema,
-  minutesLeft: countSchema,
-  class: carClassSchema,
-  validUntil: instantSchema,
-  price: kopecksSchema,
-  status: z.enum(['active', 'used', 'expired']),
-}).meta({ id: 'Pass' })
-export type Pass = z.infer<typeof passSchema>
-
-export const passApi = {
-  list: { method: 'get', path: '/passes', summary: 'The driver\'s Passes', reply: z.array(passSchema) },
-} as const satisfies Api

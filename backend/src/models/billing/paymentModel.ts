@@ -1,0 +1,35 @@
+import type { Charge } from '@hvilina/types'
+import { jsonObjectFrom } from 'kysely/helpers/postgres'
+import type { Db } from '../database'
+import type { ReasonedReceipt } from './receiptModel'
+import type { ChargeRow } from './tables'
+
+export type PaperFigures = Pick<ReasonedReceipt, 'number' | 'amount' | 'bonus' | 'refund' | 'passMinutes' | 'reason' | 'issuedAt'>
+
+/** A receipt or a credit note, with the present state of its charge. */
+export type PaymentRow = PaperFigures
+  & Pick<ReasonedReceipt, 'kind' | 'chargeId'>
+  & Pick<ChargeRow, 'rentalId' | 'status' | 'credited' | 'owed' | 'writtenOff'>
+  & { card: Charge['card'], loyaltyBonus: number | null }
+
+export const listOfRentals = (db: Db, rentalIds: string[]): Promise<PaymentRow[]> => db
+  .selectFrom('charges')
+  .innerJoin('receipts', 'receipts.chargeId', 'charges.id')
+  .leftJoin('receiptReasons', 'receiptReasons.number', 'receipts.number')
+  .select(['receipts.number', 'receipts.kind', 'chargeId', 'amount', 'bonus', 'refund', 'passMinutes', 'reason', 'issuedAt'])
+  .select(['rentalId', 'status', 'credited', 'owed', 'writtenOff'])
+  .select(({ selectFrom }) => [
+    jsonObjectFrom(selectFrom('attempts')
+      .innerJoin('cards', 'cards.id', 'cardId')
+      .select(['brand', 'last4'])
+      .whereRef('attempts.chargeId', '=', 'charges.id')
+      .where('attempts.status', '=', 'captured')).as('card'),
+    selectFrom('bonusEntries')
+      .select('bonusEntries.amount')
+      .where('bonusEntries.reason', '=', 'loyalty')
+      .whereRef('source', '=', 'charges.id')
+      .as('loyaltyBonus'),
+  ])
+  .where('rentalId', 'in', rentalIds)
+  .orderBy('receipts.number')
+  .execute()
