@@ -80,6 +80,7 @@ export const startBackend = async (options: BackendOptions): Promise<DevBackend>
     brokerUrl: broker.url,
     clock,
     sms,
+    provider,
     close: () => server.close().then(closeStandins),
   }
 }

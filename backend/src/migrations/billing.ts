@@ -90,7 +90,7 @@ CREATE TABLE receipts (
   refund integer NOT NULL DEFAULT 0 CHECK (refund BETWEEN 0 AND amount - bonus),
   pass_minutes integer NOT NULL DEFAULT 0 CHECK (pass_minutes >= 0),
   trip jsonb CHECK ((trip IS NOT NULL) = (kind = 'trip')),
-  operator_id text CHECK ((operator_id IS NULL) = (kind = 'trip')),
+  operator_id text REFERENCES operators CHECK ((operator_id IS NULL) = (kind = 'trip')),
   seller jsonb NOT NULL,
   currency text NOT NULL,
   vat_pct numeric NOT NULL,
@@ -173,11 +173,11 @@ CREATE TABLE promo_codes (
   created_at timestamptz NOT NULL
 );
 
--- A person is known by the keyed hash of their licence, which outlives their account.
+-- A person's id outlives their account, and comes back with their licence.
 CREATE TABLE promo_uses (
-  licence_hash text NOT NULL,
+  person_id uuid NOT NULL,
   promo_id text NOT NULL REFERENCES promo_codes,
-  PRIMARY KEY (licence_hash, promo_id)
+  PRIMARY KEY (person_id, promo_id)
 );
 
 CREATE TRIGGER rows_are_only_added BEFORE UPDATE OR DELETE OR TRUNCATE ON receipts EXECUTE FUNCTION refuse_change();

@@ -126,7 +126,7 @@ export interface BillingTables {
   refunds: ProviderRequest<'refunded'> & { creditNote: number, attemptId: string }
   bonusEntries: BonusEntriesTable
   promoCodes: PromoCodesTable
-  promoUses: { licenceHash: string, promoId: string }
+  promoUses: { personId: string, promoId: string }
 }
 
 export type PassRow = Selectable<PassesTable>
