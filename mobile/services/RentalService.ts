@@ -1,6 +1,7 @@
 import { isActive } from '@hvilina/rules'
-import { type Rental, rentalApi, type ReplyOf } from '@hvilina/types'
+import { type CommandName, type Rental, rentalApi, type ReplyOf, type Verdict } from '@hvilina/types'
 import { queryOptions } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 import { call } from './apiClient'
 import { KEPT_OFFLINE } from './offlineCache'
 import { queryClient, queryOf, refresh } from './queries'
@@ -52,4 +53,12 @@ export const settle = async (action: Promise<Rental>, tookEffect: (current: Rent
       throw error
     }
   }
+}
+
+/** One attempt at a command, under a request id of its own. */
+export const command = async ({ id, carId }: Pick<Rental, 'id' | 'carId'>, name: CommandName): Promise<Verdict> => {
+  const body = { carId, command: name, rentalId: id, requestId: randomUUID() }
+  const { rental, ...verdict } = await call(rentalApi.command, { params: { id }, body })
+  await remember(rental)
+  return verdict
 }

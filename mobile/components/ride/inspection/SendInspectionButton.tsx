@@ -1,0 +1,25 @@
+import { rentalApi } from '@hvilina/types'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import Button from '@/components/ui/Button'
+import useInspectionForm from '@/hooks/ride/useInspectionForm'
+import useOnline from '@/hooks/useOnline'
+import useT from '@/hooks/useT'
+import { call } from '@/services/apiClient'
+import * as RentalService from '@/services/RentalService'
+import * as toast from '@/utils/toast'
+
+const SendInspectionButton = ({ rentalId: id }: { rentalId: string }): ReactElement => {
+  const t = useT()
+  const online = useOnline()
+  const { inspection, obstacle } = useInspectionForm(id)
+  const sending = useMutation({
+    mutationFn: () =>
+      RentalService.settle(call(rentalApi.inspect, { params: { id }, body: inspection }), (current) => current?.inspected === true),
+    onError: toast.failure,
+  })
+  const reason = obstacle ?? (online ? null : t('common.needsConnection'))
+  return <Button label={t('ride.inspection.send')} reason={reason} busy={sending.isPending} onPress={sending.mutate} />
+}
+
+export default SendInspectionButton

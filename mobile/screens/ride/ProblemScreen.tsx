@@ -1,0 +1,103 @@
+import { isTrip, LIMITS } from '@hvilina/rules'
+import { NOTE_MAX_LENGTH, type ProblemKind, problemKindSchema, rentalApi } from '@hvilina/types'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import ChoiceRow from '@/components/form/ChoiceRow'
+import TextField from '@/components/form/TextField'
+import Screen from '@/components/layout/Screen'
+import PhotoSlot from '@/components/photo/PhotoSlot'
+import HelpButton from '@/components/ride/HelpButton'
+import Banner from '@/components/ui/Banner'
+import Button from '@/components/ui/Button'
+import Card from '@/components/ui/Card'
+import useAppNavigation from '@/hooks/navigation/useAppNavigation'
+import useNow from '@/hooks/useNow'
+import useOnline from '@/hooks/useOnline'
+import useT from '@/hooks/useT'
+import { isEarly, type RentalProps } from '@/models/ride/activeRental'
+import { call } from '@/services/apiClient'
+import * as RentalService from '@/services/RentalService'
+import { useKeptPhoto } from '@/stores/photoStore'
+import { editDraft, forgetDraft, photoSlotOf, useDraft } from '@/stores/rentalDraftStore'
+import * as toast from '@/utils/toast'
+
+/** What sending the report will do to the rental and its price. */
+const Consequence = ({ rental }: RentalProps): ReactElement => {
+  const t = useT()
+  const stage = isTrip(rental.state) ? 'trip' : 'booking'
+  return isEarly(rental, useNow())
+    ? <Banner title={t(`ride.problem.early.${stage}`)} text={t('ride.problem.often', { limit: LIMITS.problemReviewCount })} />
+    : <Banner text={t('ride.problem.late')} />
+}
+
+const ProblemScreen = ({ rental }: RentalProps): ReactElement => {
+  const t = useT()
+  const online = useOnline()
+  const { popTo } = useAppNavigation()
+  const { id, state } = rental
+  const { problemKind, problemNote } = useDraft(id)
+  const slot = photoSlotOf(id, 'problem')
+  const photo = useKeptPhoto(slot)
+  const kinds = problemKindSchema.options.filter((kind) => kind !== 'not_there' || state !== 'driving')
+
+  const report = useMutation({
+    mutationFn: (kind: ProblemKind) => RentalService.settle(
+      call(rentalApi.reportProblem, { params: { id }, body: { kind, note: problemNote.trim() || null, photoId: photo?.id } }),
+      (current) => current === null || (!rental.problem && current.problem !== null),
+    ),
+    onSuccess: () => {
+      // A booking is cancelled by its report, and its summary follows by itself.
+      if (isTrip(state)) {
+        toast.success(t('ride.problem.sent'))
+        popTo('Rental')
+        forgetDraft(id)
+      }
+    },
+    onError: toast.failure,
+  })
+
+  const obstacle = (): string | null => {
+    if (!problemKind) {
+      return t('ride.problem.choose')
+    }
+    if (photo?.id === null) {
+      return t('ride.photoUnsent')
+    }
+    return online ? null : t('common.needsConnection')
+  }
+
+  const send = (
+    <Button
+      label={t(isTrip(state) ? 'ride.problem.send' : 'ride.problem.sendAndCancel')}
+      reason={obstacle()}
+      busy={report.isPending}
+      onPress={() => problemKind && report.mutate(problemKind)}
+    />
+  )
+  return (
+    <Screen title={t('ride.problem.title')} action={<HelpButton kind="plain" />} footer={send}>
+      <Consequence rental={rental} />
+      <Card list role="radiogroup" aria-label={t('ride.problem.what')}>
+        {kinds.map((kind) => (
+          <ChoiceRow
+            key={kind}
+            role="radio"
+            title={t(`ride.problem.kinds.${kind}`)}
+            checked={kind === problemKind}
+            onPress={() => editDraft(id, { problemKind: kind })}
+          />
+        ))}
+      </Card>
+      <TextField
+        label={t('ride.problem.note')}
+        value={problemNote}
+        onChangeText={(typed) => editDraft(id, { problemNote: typed })}
+        maxLength={NOTE_MAX_LENGTH}
+        multiline
+      />
+      <PhotoSlot slot={slot} label={t('ride.problem.photo')} source="back" />
+    </Screen>
+  )
+}
+
+export default ProblemScreen

@@ -1,0 +1,77 @@
+import { formatPlate } from '@hvilina/format'
+import type { Rental } from '@hvilina/types'
+import type { StaticScreenProps } from '@react-navigation/native'
+import { type ReactElement, useEffect } from 'react'
+import QueryView from '@/components/layout/QueryView'
+import Screen from '@/components/layout/Screen'
+import HelpButton from '@/components/ride/HelpButton'
+import ClosingNotes from '@/components/ride/summary/ClosingNotes'
+import Outcome from '@/components/ride/summary/Outcome'
+import RatingCard from '@/components/ride/summary/RatingCard'
+import TrackPicture from '@/components/ride/summary/TrackPicture'
+import TextButtons from '@/components/ride/TextButtons'
+import Button from '@/components/ui/Button'
+import Text from '@/components/ui/Text'
+import useAppNavigation from '@/hooks/navigation/useAppNavigation'
+import useAnnouncement from '@/hooks/ride/useAnnouncement'
+import useClosedRental from '@/hooks/ride/useClosedRental'
+import useRatingForm from '@/hooks/ride/useRatingForm'
+import useCurrentRental from '@/hooks/useCurrentRental'
+import useFormat from '@/hooks/useFormat'
+import useT from '@/hooks/useT'
+
+const Summary = ({ rental }: { rental: Rental }): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const { navigate, goBack } = useAppNavigation()
+  const { id: rentalId, number, car, bookedAt, payment } = rental
+  const driven = rental.state === 'finished'
+  const title = t(driven ? 'ride.summary.finished' : 'ride.summary.cancelled')
+  const rating = useRatingForm(rental)
+  const commentUnsent = rating.comment.trim() !== '' && !rating.saved
+  useAnnouncement(title)
+
+  const footer = (
+    <>
+      <TextButtons>
+        {payment?.receiptNumber && <Button kind="text" label={t('ride.summary.receipt')} onPress={() => navigate('Receipt', { rentalId })} />}
+        {(driven || rental.costTotal > 0) && (
+          <Button kind="text" label={t('ride.summary.dispute')} onPress={() => navigate('Dispute', { rentalId })} />
+        )}
+      </TextButtons>
+      <Button label={t('common.done')} busy={commentUnsent && rating.sending} onPress={commentUnsent ? () => rating.send(goBack) : goBack} />
+    </>
+  )
+  return (
+    <Screen title={title} action={<HelpButton kind="plain" />} footer={footer}>
+      {driven && <TrackPicture rental={rental} />}
+      <Outcome rental={rental} />
+      <ClosingNotes rental={rental} />
+      {driven && <RatingCard form={rating} />}
+      <Text variant="caption" align="center">
+        {car.model} · {formatPlate(car.plate)}
+        {'\n'}
+        {t('ride.number', { number })} · {format.dateTime(bookedAt)}
+      </Text>
+    </Screen>
+  )
+}
+
+/** The summary of a trip or of a cancelled booking. Asked for the rental that still runs, it leads back to that. */
+const SummaryScreen = ({ route: { params: { rentalId } } }: StaticScreenProps<{ rentalId: string }>): ReactElement => {
+  const t = useT()
+  const { popTo } = useAppNavigation()
+  const query = useClosedRental(rentalId)
+  const running = useCurrentRental().data?.id === rentalId
+  useEffect(() => {
+    if (running) {
+      popTo('Rental')
+    }
+  }, [running, popTo])
+
+  return query.data
+    ? <Summary key={rentalId} rental={query.data} />
+    : <Screen title={t('ride.rental')}><QueryView query={query}>{() => null}</QueryView></Screen>
+}
+
+export default SummaryScreen

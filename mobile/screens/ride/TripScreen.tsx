@@ -1,0 +1,52 @@
+import { type ReactElement, useMemo } from 'react'
+import ProblemButton from '@/components/ride/ProblemButton'
+import RentalLayout from '@/components/ride/RentalLayout'
+import SetbackNotice from '@/components/ride/SetbackNotice'
+import CarControls from '@/components/ride/trip/CarControls'
+import EndButton from '@/components/ride/trip/EndButton'
+import FinishChip from '@/components/ride/trip/FinishChip'
+import TripHeading from '@/components/ride/trip/TripHeading'
+import TripInsurance from '@/components/ride/trip/TripInsurance'
+import TripMeter from '@/components/ride/trip/TripMeter'
+import TripNotices from '@/components/ride/trip/TripNotices'
+import useCarCommands from '@/hooks/ride/useCarCommands'
+import useSteadyCamera from '@/hooks/ride/useSteadyCamera'
+import useTrack from '@/hooks/ride/useTrack'
+import { isEarly, pinOf, type RentalProps } from '@/models/ride/activeRental'
+import { serverNow } from '@/services/serverClock'
+import { usePosition } from '@/stores/positionStore'
+
+const DRIVING_ZOOM = 15
+
+const TripScreen = ({ rental }: RentalProps): ReactElement => {
+  const { car, live, state, problem } = rental
+  const commands = useCarCommands(rental)
+  const { data: driven } = useTrack(rental)
+  const track = useMemo(() => [...driven ?? [], live], [driven, live])
+  const destination = pinOf(rental)
+  const here = usePosition()
+  // A driver who has parked needs the way back to the car.
+  const position = state === 'parked' ? here : null
+  const camera = useSteadyCamera([live, destination, position ?? track[0]], DRIVING_ZOOM)
+  return (
+    <RentalLayout
+      map={{ camera, track, destination, position, car: { ...car, ...live }, route: position && [position, live] }}
+      chip={<FinishChip car={live} />}
+      footer={(
+        <>
+          <EndButton rental={rental} commands={commands} />
+          {!problem && isEarly(rental, serverNow()) && <ProblemButton />}
+        </>
+      )}
+    >
+      <SetbackNotice commands={commands} metered />
+      <TripNotices rental={rental} />
+      <TripHeading rental={rental} />
+      <TripMeter rental={rental} />
+      <CarControls rental={rental} commands={commands} />
+      <TripInsurance rental={rental} />
+    </RentalLayout>
+  )
+}
+
+export default TripScreen
