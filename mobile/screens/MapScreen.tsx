@@ -1,23 +1,31 @@
-import { type ReactElement, useMemo } from 'react'
-import MapLayout from '@/components/layout/MapLayout'
-import Pitch from '@/components/signIn/Pitch'
-import RoundButton from '@/components/ui/RoundButton'
-import useAppNavigation from '@/hooks/navigation/useAppNavigation'
-import useSettings from '@/hooks/useSettings'
-import useT from '@/hooks/useT'
-import { usePosition } from '@/stores/positionStore'
+import type { StaticScreenProps } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import CarSheet from '@/components/carSheet/CarSheet'
+import FleetControls from '@/components/map/FleetControls'
+import FleetMap from '@/components/map/FleetMap'
+import useChosenCar from '@/hooks/map/useChosenCar'
+import useFleet from '@/hooks/map/useFleet'
 
-const MapScreen = (): ReactElement => {
-  const t = useT()
-  const { navigate } = useAppNavigation()
-  const { centre } = useSettings().country
-  const position = usePosition()
-  const camera = useMemo(() => ({ points: [centre], zoom: 14 }), [centre])
+const MapScreen = ({ route }: StaticScreenProps<{ carId?: string } | undefined>): ReactElement => {
+  const carId = route.params?.carId
+  const fleet = useFleet()
+  const chosen = useChosenCar(carId)
+  const [height, setHeight] = useState(0)
   return (
-    <MapLayout map={{ camera, position }} start={<RoundButton icon="menu" label={t('menu.title')} onPress={() => navigate('Menu')} />}>
-      <Pitch />
-    </MapLayout>
+    <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight((known) => nativeEvent.layout.height || known)}>
+      <View style={StyleSheet.absoluteFill}><FleetMap cars={fleet.data} greyed={fleet.greyed} chosen={chosen.car} /></View>
+      {/* Hidden and not removed, so that the list is where the user left it when the sheet closes. */}
+      <View style={[styles.layer, carId ? styles.hidden : null]}><FleetControls fleet={fleet} /></View>
+      {carId && height > 0 ? <CarSheet chosen={chosen} fleet={fleet} screenHeight={height} /> : null}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+})
 
 export default MapScreen

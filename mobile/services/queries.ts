@@ -1,4 +1,4 @@
-import { type CallArgs, type Endpoint, fleetApi, type ReplyOf, systemApi } from '@hvilina/types'
+import { type CallArgs, type Endpoint, fleetApi, helpApi, type ReplyOf, systemApi } from '@hvilina/types'
 import { type DataTag, QueryClient, type QueryKey } from '@tanstack/react-query'
 import { call } from './apiClient'
 
@@ -25,7 +25,7 @@ export const queryOf = <E extends Endpoint>(endpoint: E, ...input: CallArgs<E>):
 export const refresh = (...endpoints: Endpoint[]): Promise<void> =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => endpoints.some(({ path }) => path === queryKey[0]) })
 
-const SHARED_BY_ALL = [...Object.values(fleetApi), systemApi.settings]
+const SHARED_BY_ALL = [...Object.values(fleetApi), systemApi.settings, helpApi.texts]
 
 /** Whether a query's answer must go when its user signs out. */
 export const isPersonal = ([path]: QueryKey): boolean => SHARED_BY_ALL.every((endpoint) => endpoint.path !== path)

@@ -14,7 +14,7 @@ const KINDS = {
   text: { fill: null, ink: 'brand' },
 } as const satisfies Record<string, { fill: keyof Palette | null, ink: keyof Palette }>
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string
   onPress: () => void
   kind?: keyof typeof KINDS

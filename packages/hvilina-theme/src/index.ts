@@ -1,3 +1,4 @@
 export * from './mapColours'
 export * from './marks'
 export * from './palette'
+export * from './pins'

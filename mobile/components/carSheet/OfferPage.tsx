@@ -1,0 +1,49 @@
+import type { Car, Tariff } from '@hvilina/types'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import CarHeading from '@/components/car/CarHeading'
+import InsuranceRow from '@/components/car/InsuranceRow'
+import Banner from '@/components/ui/Banner'
+import ListRow from '@/components/ui/ListRow'
+import type { Booking } from '@/hooks/map/useBook'
+import type { FixOffer } from '@/hooks/map/useFixOffer'
+import useT from '@/hooks/useT'
+import { changeOrder, useOrder } from '@/stores/orderStore'
+import BookButton from './BookButton'
+import CarFacts from './CarFacts'
+import DestinationRow from './DestinationRow'
+import SheetPage from './SheetPage'
+import TariffTerms from './TariffTerms'
+import TariffTiles from './TariffTiles'
+
+interface OfferPageProps {
+  car: Car
+  tariffs: Tariff[]
+  fix: FixOffer
+  booking: Booking
+  offline: boolean
+}
+
+const OfferPage = ({ car, tariffs, fix, booking, offline }: OfferPageProps): ReactElement => {
+  const t = useT()
+  const { kind, insured } = useOrder()
+  const tariff = tariffs.find((candidate) => candidate.kind === kind) ?? tariffs[0]
+  if (!tariff) {
+    return <SheetPage><CarHeading car={car} /><Banner tone="warning" text={t('car.noTariffs')} /></SheetPage>
+  }
+  return (
+    <SheetPage footer={<BookButton car={car} tariff={tariff} fix={fix} booking={booking} offline={offline} />}>
+      <CarHeading car={car} />
+      <CarFacts car={car} />
+      <TariffTiles tariffs={tariffs} chosen={tariff} fix={fix.price} />
+      <View>
+        {tariff.kind === 'fix' && <DestinationRow />}
+        <ListRow icon="scale-balance" title={t('car.compare.title')} onPress={() => changeOrder({ comparing: true })} />
+        <InsuranceRow rate={tariff.extInsuranceRate} value={insured} onChange={(value) => changeOrder({ insured: value })} />
+      </View>
+      <TariffTerms tariff={tariff} fix={fix} />
+    </SheetPage>
+  )
+}
+
+export default OfferPage

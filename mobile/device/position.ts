@@ -1,0 +1,21 @@
+import type { Point } from '@hvilina/types'
+import * as Location from 'expo-location'
+import type { Position } from '@/ports'
+
+const STEP_M = 5
+
+const pointOf = ({ coords }: Location.LocationObject): Point => ({ lat: coords.latitude, lng: coords.longitude })
+
+const position: Position = {
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
+  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
+  current: async () => pointOf(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  watch: async (listener) => {
+    // Android's "turn on location" dialog sends the app to the background, and each return starts a new watch: it would never close.
+    const options = { accuracy: Location.Accuracy.High, distanceInterval: STEP_M, mayShowUserSettingsDialog: false }
+    const subscription = await Location.watchPositionAsync(options, (location) => listener(pointOf(location)))
+    return () => subscription.remove()
+  },
+}
+
+export default position

@@ -1,0 +1,37 @@
+import { SECOND_MS } from '@hvilina/rules'
+import type { Car } from '@hvilina/types'
+import { useIsFocused } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import useOnline from '@/hooks/useOnline'
+import { carsQuery } from '@/services/FleetService'
+import { passesFilters, useFilters } from '@/stores/filterStore'
+import { isUnanswered } from '@/utils/failure'
+
+const POLL_MS = 10 * SECOND_MS
+
+export interface Fleet {
+  /** The free cars that pass the filters; undefined until there is a list. */
+  data: Car[] | undefined
+  error: Error | null
+  refetch: () => unknown
+  /** The filters hide some cars. */
+  filtered: boolean
+  /** The phone has no network, or the server did not answer the last poll. */
+  offline: boolean
+  /** The list is not known to be current. */
+  greyed: boolean
+}
+
+/** The free cars, polled while the map is in view. A poll that changes nothing draws nothing. */
+const useFleet = (): Fleet => {
+  const online = useOnline()
+  const filters = useFilters()
+  const { data: all, error, refetch, isFetchedAfterMount } = useQuery({ ...carsQuery, enabled: useIsFocused(), refetchInterval: POLL_MS })
+  const data = useMemo(() => all?.filter((car) => passesFilters(car, filters)), [all, filters])
+  const offline = !online || isUnanswered(error)
+  const greyed = offline || error !== null || !isFetchedAfterMount
+  return { data, error, refetch, filtered: data?.length !== all?.length, offline, greyed }
+}
+
+export default useFleet
