@@ -12,6 +12,7 @@ import FilterBar from './FilterBar'
 import FleetPanel from './FleetPanel'
 import LocateButton from './LocateButton'
 import MapNotices from './MapNotices'
+import RadarButton from './RadarButton'
 
 /** All that lies over the map while no car is chosen. */
 const FleetControls = ({ fleet }: { fleet: Fleet }): ReactElement => {
@@ -30,6 +31,7 @@ const FleetControls = ({ fleet }: { fleet: Fleet }): ReactElement => {
       <MapNotices />
       {!listed && (
         <View style={styles.window}>
+          <RadarButton kind="floating" />
           <LocateButton />
         </View>
       )}

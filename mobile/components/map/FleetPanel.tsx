@@ -15,6 +15,7 @@ import { usePosition } from '@/stores/positionStore'
 import { nearestFirst } from '@/utils/nearby'
 import CarRow from './CarRow'
 import NoCars from './NoCars'
+import RadarButton from './RadarButton'
 import RentalRow from './RentalRow'
 
 interface FleetPanelProps {
@@ -41,6 +42,7 @@ const FleetPanel = ({ fleet, listed, onToggle }: FleetPanelProps): ReactElement 
           <Text variant="heading" role="heading">{fleet.data ? t('map.carsFree', { count: cars.length }) : t('map.cars')}</Text>
           {fleet.offline && <Badge tone="warning" icon="cloud-off-outline" label={t('common.offline')} />}
         </Row>
+        {listed && <RadarButton kind="plain" />}
         {onToggle && <Button kind="text" label={t(listed ? 'map.showMap' : 'map.showList')} onPress={onToggle} />}
       </Row>
       {listed
