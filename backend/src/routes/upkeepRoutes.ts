@@ -1,9 +1,10 @@
-import { baseMapApi, carImportApi, damageApi, GBFS_FILES, gbfsApi, helpApi, officeCarApi } from '@hvilina/types'
+import { baseMapApi, carImportApi, damageApi, GBFS_FILES, gbfsApi, helpApi, officeCarApi, officeZoneApi } from '@hvilina/types'
 import * as baseMapController from '../controllers/upkeep/baseMapController'
 import * as carImportController from '../controllers/upkeep/carImportController'
 import * as damageController from '../controllers/upkeep/damageController'
 import * as fleetController from '../controllers/upkeep/fleetController'
 import * as gbfsController from '../controllers/upkeep/gbfsController'
+import * as zoneController from '../controllers/upkeep/zoneController'
 import { anyone, evenIfBlocked } from '../middlewares/guards'
 import staff from '../middlewares/staff'
 import { route } from './route'
@@ -29,6 +30,13 @@ export default [
   route(damageApi.accept, staff('fleet'), damageController.accept),
   route(damageApi.dismiss, staff('fleet'), damageController.dismiss),
   route(damageApi.repair, staff('fleet'), damageController.repair),
+
+  route(officeZoneApi.add, staff('fleet'), zoneController.add),
+  route(officeZoneApi.edit, staff('fleet'), zoneController.edit),
+  route(officeZoneApi.remove, staff('fleet'), zoneController.remove),
+  route(officeZoneApi.preview, staff('fleet'), zoneController.preview),
+  route(officeZoneApi.import, staff('fleet'), zoneController.importAll),
+  route(officeZoneApi.export, staff('overview'), zoneController.exportAll),
 
   route(baseMapApi.read, staff('overview'), baseMapController.read),
   route(baseMapApi.setSource, staff('fleet'), baseMapController.setSource),

@@ -1,0 +1,54 @@
+import { polygonsOf } from '@hvilina/rules'
+import type { Operator, Zone, ZoneDraft } from '@hvilina/types'
+import * as catalogueModel from '../../models/fleet/catalogueModel'
+import * as zoneModel from '../../models/upkeep/zoneModel'
+import AppError, { orNotFound } from '../../utils/AppError'
+import newId from '../../utils/newId'
+import { type Context, inTransaction, type Tx } from '../context'
+import * as AuditService from '../staff/AuditService'
+import { checkPlace } from './geo/checkPlace'
+import { checkCornerCount, soundZone } from './geo/soundZone'
+import { writeZoneFile } from './geo/zoneFile'
+
+/** No change may leave running trips with nowhere to end. */
+const changeZones = async (ctx: Context, operator: Operator, change: (tx: Tx) => Promise<AuditService.Deed>): Promise<void> => {
+  await inTransaction(ctx, async (tx) => {
+    await zoneModel.lockAll(tx.db)
+    const tripsCouldEnd = await zoneModel.hasKind(tx.db, 'start_finish')
+    await AuditService.record(tx, operator, await change(tx))
+    if (tripsCouldEnd && !await zoneModel.hasKind(tx.db, 'start_finish')) {
+      throw new AppError('last_finish_zone')
+    }
+  })
+  ctx.memo.clear()
+}
+
+/** Adds a zone, or with an `id` changes one. */
+export const save = async (ctx: Context, operator: Operator, draft: ZoneDraft, reason: string, id?: string): Promise<Zone> => {
+  checkCornerCount([draft])
+  checkPlace(polygonsOf(draft.polygon).flat(2), ctx.config.country.centre)
+  const zone = { ...await soundZone(draft), id: id ?? newId() }
+  await changeZones(ctx, operator, async ({ db }) => {
+    await (id ? zoneModel.update(db, zone).then(orNotFound) : zoneModel.insert(db, [zone]))
+    return { action: id ? 'zone.edit' : 'zone.add', reason, details: { name: zone.name } }
+  })
+  return zone
+}
+
+export const remove = (ctx: Context, operator: Operator, id: string, reason: string): Promise<void> =>
+  changeZones(ctx, operator, async ({ db }) => {
+    const { name } = orNotFound(await zoneModel.remove(db, id))
+    return { action: 'zone.delete', reason, details: { name } }
+  })
+
+/** Stores the zones that `readZoneFile` found: beside the others, or in place of all zones of their kinds. */
+export const importAll = (ctx: Context, operator: Operator, zones: ZoneDraft[], mode: 'add' | 'replace', reason: string): Promise<void> =>
+  changeZones(ctx, operator, async ({ db }) => {
+    if (mode === 'replace') {
+      await zoneModel.removeKinds(db, zones.map(({ kind }) => kind))
+    }
+    await zoneModel.insert(db, zones.map((zone) => ({ ...zone, id: newId() })))
+    return { action: 'zone.import', reason, details: { count: zones.length } }
+  })
+
+export const exportAll = async (ctx: Context): Promise<string> => writeZoneFile(await catalogueModel.listZones(ctx.db))
