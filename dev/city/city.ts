@@ -15,6 +15,4 @@ export interface City {
   metro: FeatureCollection
 }
 
-export const DRAWN_LAYERS = ['green', 'water', 'roads', 'metro'] as const
-
 export const toPoint = ([lng = 0, lat = 0]: Position): Point => ({ lat, lng })

@@ -7,6 +7,7 @@ export const LANDMARKS = {
   station: { lat: 53.8915, lng: 27.5510 },
   library: { lat: 53.9330, lng: 27.6440 },
   arena: { lat: 53.9365, lng: 27.4850 },
+  botanicalGarden: { lat: 53.9163, lng: 27.6128 },
   airport: { lat: 53.8898, lng: 28.0330 },
   barysaw: { lat: 54.2279, lng: 28.5050 },
   /** Past the border, on the road to Vilnius. */

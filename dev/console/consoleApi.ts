@@ -1,6 +1,6 @@
 import {
-  type Api, byIdSchema, carClassSchema, carSchema, countSchema, instantSchema, kopecksSchema, passSchema, pointSchema, telemetrySchema,
-  userSchema,
+  type Api, byIdSchema, carClassSchema, cardSchema, carSchema, countSchema, instantSchema, kopecksSchema, passSchema, pointSchema,
+  telemetrySchema, userSchema,
 } from '@hvilina/types'
 import { z } from 'zod'
 
@@ -17,12 +17,6 @@ export type CarStatus = z.infer<typeof carStatusSchema>
 
 const carChangeSchema = carStatusSchema.omit({ odometerKm: true, arrivesAt: true }).partial().strict()
 export type CarChange = z.infer<typeof carChangeSchema>
-
-const namedCarSchema = carSchema.pick({ id: true, plate: true, model: true })
-export type NamedCar = z.infer<typeof namedCarSchema>
-
-const cardOutcomeSchema = z.enum(['ok', 'declined', 'lost_reply'])
-export type CardOutcome = z.infer<typeof cardOutcomeSchema>
 
 const networkSchema = z.object({ signal: z.enum(['good', 'slow', 'none']) })
 export type Signal = z.infer<typeof networkSchema>['signal']
@@ -61,8 +55,8 @@ export const consoleApi = {
     path: '/drivers/:id/cards',
     summary: 'Link one more card',
     params: byIdSchema,
-    body: z.object({ outcome: cardOutcomeSchema }),
-    reply: z.looseObject(byIdSchema.shape),
+    body: z.object({ outcome: z.enum(['ok', 'declined', 'lost_reply']) }),
+    reply: cardSchema,
   },
   addPass: {
     method: 'post',
@@ -84,7 +78,7 @@ export const consoleApi = {
     path: '/cars',
     summary: 'Cars by a part of their plate; with none, the cars that people have rented',
     query: z.object({ plate: z.string().max(20).optional() }),
-    reply: z.array(namedCarSchema),
+    reply: z.array(carSchema.pick({ id: true, plate: true, model: true })),
   },
   car: { ...car, method: 'get', path: '/cars/:id', summary: 'The car as it really is' },
   changeCar: { ...car, method: 'patch', path: '/cars/:id', summary: 'The car is now so, and has reported it twice', body: carChangeSchema },
@@ -112,7 +106,7 @@ export const consoleApi = {
     summary: 'The test logins, with the operators\' current codes',
     reply: z.object({
       drivers: z.array(z.object({ phone: z.string(), note: z.string() })),
-      operators: z.array(z.object({ login: z.string(), password: z.string(), code: z.string() })),
+      operators: z.object({ emails: z.array(z.string()), password: z.string(), code: z.string() }),
     }),
   },
   addresses: { method: 'get', path: '/addresses', summary: 'Where the other parts listen', reply: addressesSchema },

@@ -1,7 +1,11 @@
 import { SECOND_MS } from '@hvilina/rules'
-import { type CarChannel, carCommandSchema, carTopic } from '@hvilina/types'
+import { type CarChannel, carCommandSchema, carTopic, type Telemetry } from '@hvilina/types'
 import mqtt from 'mqtt'
 import SimulatedCar, { type CarSetup } from './SimulatedCar'
+
+const BLANK_REPORT: Telemetry = {
+  at: new Date(0).toISOString(), lat: 0, lng: 0, fuelPct: 0, locked: true, doorsClosed: true, ignitionOff: true,
+}
 
 export interface FleetCar extends Pick<CarSetup, 'readings' | 'fullRangeKm'> {
   id: string
@@ -14,8 +18,8 @@ export interface Fleet {
   car: (id: string) => SimulatedCar | undefined
   /** Every car sends what is due by the clock. */
   catchUp: () => void
-  /** Resolves once the broker has all that the cars have sent. */
-  flush: () => Promise<void>
+  /** Sends a blank report from a unit that does not exist. */
+  sendMark: (telematicsId: string) => void
   stop: () => Promise<void>
 }
 
@@ -48,9 +52,7 @@ export const startFleet = async (brokerUrl: string, now: () => number): Promise<
     add,
     car: (id) => byId.get(id),
     catchUp,
-    flush: async () => {
-      await client.publishAsync('simulator/flush', '', { qos: 1 })
-    },
+    sendMark: (telematicsId) => client.publish(carTopic(telematicsId, 'telemetry'), JSON.stringify(BLANK_REPORT)),
     stop: async () => {
       clearInterval(ticker)
       await client.endAsync(true)

@@ -1,9 +1,10 @@
+import type { MapLayerKind } from '@hvilina/types'
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson'
 import L from 'leaflet'
 import { type Pen, PENS, ROAD_PENS } from './pens'
 
 export interface CityLayer {
-  kind: 'green' | 'water' | 'roads' | 'metro'
+  kind: MapLayerKind
   /** Roads are told apart by the property `class` or `highway`. A station may have a `name`. */
   data: FeatureCollection
 }
@@ -35,7 +36,7 @@ const partsOf = (geometry: Geometry): Part[] => {
   }
 }
 
-const penOf = (kind: CityLayer['kind'], { properties }: Feature): Pen => {
+const penOf = (kind: MapLayerKind, { properties }: Feature): Pen => {
   switch (kind) {
     case 'green': return PENS.green
     case 'water': return properties?.kind === 'canal' ? PENS.stream : PENS.water

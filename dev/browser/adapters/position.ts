@@ -1,0 +1,28 @@
+import type { Position } from '@/ports'
+import useHandset from '../useHandset'
+
+const hasPermission = async (): Promise<boolean> => useHandset.getState().locationAllowed
+
+// A phone's permissions change in its settings, so the app learns of it on coming back to the front.
+useHandset.subscribe((now, before) => {
+  if (now.locationAllowed !== before.locationAllowed || now.cameraAllowed !== before.cameraAllowed) {
+    document.dispatchEvent(new Event('visibilitychange'))
+  }
+})
+
+const position: Position = {
+  requestPermission: hasPermission,
+  hasPermission,
+  current: () => new Promise((resolve) => {
+    const point = useHandset.getState().position
+    if (point) {
+      resolve(point)
+    }
+  }),
+  watch: async (listener) => {
+    position.current().then(listener)
+    return useHandset.subscribe((now) => now.position && now.locationAllowed && listener(now.position))
+  },
+}
+
+export default position

@@ -1,0 +1,1 @@
+export const CONSOLE_URL = process.env.EXPO_PUBLIC_CONSOLE_URL ?? ''

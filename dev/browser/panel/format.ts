@@ -1,0 +1,4 @@
+import { createFormatter } from '@hvilina/format'
+import { BELARUS } from '@hvilina/types'
+
+export default createFormatter('en', BELARUS)

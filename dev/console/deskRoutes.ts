@@ -1,0 +1,40 @@
+import { parsePhone } from '@hvilina/format'
+import { SECOND_MS } from '@hvilina/rules'
+import type { ReplyOf } from '@hvilina/types'
+import { TEST_OPERATOR_PASSWORD, TEST_OPERATORS, testOperatorCode } from '../seed/operators'
+import type { DevClock } from '../standins/clock'
+import { storeClock } from '../stack/storedClock'
+import { TEST_DRIVERS } from '../testLogins'
+import { consoleApi } from './consoleApi'
+import { route } from './route'
+
+const readingOf = (clock: DevClock): ReplyOf<typeof consoleApi.clock> => ({ now: clock.now().toISOString(), frozen: clock.isFrozen() })
+
+export default [
+  route(consoleApi.sms, ({ backend: { sms, ctx } }, { query: { phone } }) =>
+    sms.read(phone && (parsePhone(phone, ctx.config.country.region) ?? phone))),
+  route(consoleApi.clock, ({ backend }) => readingOf(backend.clock)),
+  route(consoleApi.setClock, async ({ backend, fleet, settle }, { body }) => {
+    const { clock } = backend
+    clock.setFrozen(body.frozen ?? clock.isFrozen())
+    clock.advance(Math.round((body.advanceSeconds ?? 0) * SECOND_MS))
+    fleet.catchUp()
+    await Promise.all([storeClock(backend), settle()])
+    await backend.catchUp()
+    return readingOf(clock)
+  }),
+  route(consoleApi.network, ({ network }) => ({ signal: network.signal })),
+  route(consoleApi.setNetwork, ({ network }, { body }) => {
+    network.signal = body.signal
+    return body
+  }),
+  route(consoleApi.logins, () => ({
+    drivers: TEST_DRIVERS.map(({ phone, note }) => ({ phone, note })),
+    operators: {
+      emails: Object.values(TEST_OPERATORS).map(({ email }) => email),
+      password: TEST_OPERATOR_PASSWORD,
+      code: testOperatorCode(),
+    },
+  })),
+  route(consoleApi.addresses, ({ addresses }) => addresses),
+]

@@ -1,0 +1,5 @@
+export { LANDMARKS } from '@hvilina/dev/city/landmarks'
+export { consoleApi } from '@hvilina/dev/console/consoleApi'
+export { expect } from '@playwright/test'
+export { expectAccessible } from './accessibility'
+export { MONITOR, setHandset, test } from './pageFixtures'
