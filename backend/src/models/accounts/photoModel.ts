@@ -1,4 +1,21 @@
-import type { Db } from '../database'
+import type { Insertable } from 'kysely'
+import type { Db, Tables } from '../database'
+import type { DocumentKind } from './tables'
+
+export const insert = (db: Db, photo: Insertable<Tables['photos']>): Promise<unknown> => db.insertInto('photos').values(photo).execute()
+
+interface PhotoUse {
+  userId: string | null
+  attached: boolean
+  document: DocumentKind | null
+}
+
+export const find = (db: Db, id: string): Promise<PhotoUse | undefined> => db
+  .selectFrom('photos')
+  .leftJoin('documents', 'documents.id', 'photos.id')
+  .select(['photos.userId', 'attached', 'documents.kind as document'])
+  .where('photos.id', '=', id)
+  .executeTakeFirst()
 
 /** Marks photos as used. False unless they are all different, the user's own and unused so far. */
 export const attach = async (db: Db, userId: string, ids: string[]): Promise<boolean> => {
@@ -10,3 +27,11 @@ export const attach = async (db: Db, userId: string, ids: string[]): Promise<boo
     .executeTakeFirstOrThrow()
   return Number(numUpdatedRows) === ids.length
 }
+
+export const disownUnused = (db: Db, takenBefore: Date): Promise<unknown> =>
+  db.updateTable('photos').set({ userId: null }).where((eb) => eb.not(eb.ref('attached'))).where('createdAt', '<', takenBefore).execute()
+
+export const listOwnerless = (db: Db, limit: number): Promise<{ id: string }[]> =>
+  db.selectFrom('photos').select('id').where('userId', 'is', null).limit(limit).execute()
+
+export const remove = (db: Db, id: string): Promise<unknown> => db.deleteFrom('photos').where('id', '=', id).execute()

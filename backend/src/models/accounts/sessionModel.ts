@@ -1,6 +1,7 @@
 import type { UserStatus } from '@hvilina/types'
-import type { Insertable } from 'kysely'
 import type { Db, Tables } from '../database'
+
+type SessionRow = Tables['sessions']
 
 /** Whoever holds a session token. */
 export interface Driver {
@@ -9,12 +10,25 @@ export interface Driver {
   sessionId: string
 }
 
-export const insert = (db: Db, session: Insertable<Tables['sessions']>): Promise<unknown> =>
-  db.insertInto('sessions').values(session).execute()
+export const insert = (db: Db, session: SessionRow): Promise<unknown> => db.insertInto('sessions').values(session).execute()
 
-export const findDriver = (db: Db, tokenHash: string): Promise<Driver | undefined> => db
+export const findDriver = (db: Db, tokenHash: string, now: Date): Promise<Driver & { expiresAt: Date } | undefined> => db
   .selectFrom('sessions')
   .innerJoin('users', 'users.id', 'sessions.userId')
-  .select(['users.id', 'users.status', 'sessions.id as sessionId'])
+  .select(['users.id', 'users.status', 'sessions.id as sessionId', 'expiresAt'])
   .where('tokenHash', '=', tokenHash)
+  .where('expiresAt', '>', now)
   .executeTakeFirst()
+
+export const listLive = (db: Db, userId: string, now: Date): Promise<SessionRow[]> =>
+  db.selectFrom('sessions').selectAll().where('userId', '=', userId).where('expiresAt', '>', now).orderBy('createdAt', 'desc').execute()
+
+export const prolong = (db: Db, id: string, expiresAt: Date): Promise<unknown> =>
+  db.updateTable('sessions').set({ expiresAt }).where('id', '=', id).execute()
+
+export const remove = (db: Db, id: string): Promise<unknown> => db.deleteFrom('sessions').where('id', '=', id).execute()
+
+export const removeOthers = (db: Db, { id, sessionId }: Driver): Promise<unknown> =>
+  db.deleteFrom('sessions').where('userId', '=', id).where('id', '<>', sessionId).execute()
+
+export const removeExpired = (db: Db, now: Date): Promise<unknown> => db.deleteFrom('sessions').where('expiresAt', '<=', now).execute()

@@ -1,9 +1,11 @@
-import type { Language, NoticeKind, UserStatus } from '@hvilina/types'
+import type { Language, NoticeKind, NotificationSettings, UserStatus } from '@hvilina/types'
 import type { Generated, Selectable } from 'kysely'
 
 interface UsersTable {
   id: string
   authId: Generated<string>
+  /** What "once per person" counts by. It outlives the account: one that is approved with a known licence takes it over. */
+  personId: Generated<string>
   phone: string
   fullName: string | null
   birthDate: string | null
@@ -11,10 +13,24 @@ interface UsersTable {
   licenceHash: string | null
   licenceIssued: string | null
   status: Generated<UserStatus>
+  statusBeforeBlock: UserStatus | null
   rejectReason: string | null
+  /** Counts the applications, so that a decision names the one that the operator saw. */
+  revision: Generated<number>
+  appliedAt: Date | null
+  firstApprovedAt: Date | null
   bonusBalance: Generated<number>
   language: Generated<Language>
+  notifications: Generated<NotificationSettings>
   createdAt: Date
+}
+
+/** All that is remembered of a person once their account is deleted. */
+interface LicencesTable {
+  hash: string
+  /** Set by the first approval with this licence. */
+  personId: string | null
+  blocked: Generated<boolean>
 }
 
 interface NoticesTable {
@@ -25,14 +41,28 @@ interface NoticesTable {
   blanks: Record<string, unknown>
   rentalId: string | null
   carId: string | null
+  /** It shows in the inbox and is not pushed. */
+  muted: Generated<boolean>
+  read: Generated<boolean>
+  /** When to try to text it. Null once that is done or given up. */
+  smsDueAt: Date | null
   createdAt: Date
 }
 
+export type DocumentKind = 'licence' | 'selfie'
+
 export interface AccountTables {
   users: UsersTable
-  sessions: { id: string, userId: string, tokenHash: string, createdAt: Date }
+  licences: LicencesTable
+  signInCodes: { phoneHash: string, codeHash: string, triesLeft: number, expiresAt: Date }
+  sessions: { id: string, userId: string, tokenHash: string, deviceName: string | null, createdAt: Date, expiresAt: Date }
+  /** A photo with no user waits to be removed from the store. */
   photos: { id: string, userId: string | null, createdAt: Date, attached: Generated<boolean> }
+  /** A document has the id of its photo. */
+  documents: { id: string, userId: string, kind: DocumentKind }
   notices: NoticesTable
 }
 
 export type UserRow = Selectable<UsersTable>
+export type LicenceRow = Selectable<LicencesTable>
+export type NoticeRow = Selectable<NoticesTable>

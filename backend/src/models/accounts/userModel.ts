@@ -1,6 +1,26 @@
-import type { Db } from '../database'
+import type { Insertable, Updateable } from 'kysely'
+import type { Db, Tables } from '../database'
 import type { UserRow } from './tables'
+
+export const find = (db: Db, id: string): Promise<UserRow | undefined> =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
 
 /** Whatever changes a driver's rentals, money or account takes this lock first; then the rental's, then the car's. */
 export const lock = (db: Db, id: string): Promise<UserRow | undefined> =>
   db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
+
+/** Locks the user with this phone number, who is made if there is none. */
+export const lockOrInsert = (db: Db, user: Insertable<Tables['users']>): Promise<UserRow> => db
+  .insertInto('users')
+  .values(user)
+  .onConflict((conflict) => conflict.column('phone').doUpdateSet((eb) => ({ status: eb.ref('users.status') })))
+  .returningAll()
+  .executeTakeFirstOrThrow()
+
+export const isApproved = async (db: Db, phone: string): Promise<boolean> =>
+  Boolean(await db.selectFrom('users').select('id').where('phone', '=', phone).where('status', '=', 'approved').executeTakeFirst())
+
+export const update = (db: Db, id: string, changes: Updateable<Tables['users']>): Promise<UserRow> =>
+  db.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow()
+
+export const remove = (db: Db, id: string): Promise<unknown> => db.deleteFrom('users').where('id', '=', id).execute()

@@ -1,7 +1,15 @@
-import type { NoticeKind } from '@hvilina/types'
-import type { MessageValues } from '../../lang/i18n'
+import type { Notice, NoticeKind, Page } from '@hvilina/types'
+import type { MessageValues, Voice } from '../../lang/i18n'
 import * as noticeModel from '../../models/accounts/noticeModel'
-import type { Tx } from '../context'
+import * as userModel from '../../models/accounts/userModel'
+import { orNotFound } from '../../utils/AppError'
+import { PAGE_SIZE, toPage } from '../../utils/toPage'
+import type { Context, Tx } from '../context'
+import { channelsOf } from './noticeDelivery'
+import { toNotice } from './noticeView'
+import * as SmsOutboxService from './SmsOutboxService'
+
+const POLL_SIZE = 100
 
 export interface NewNotice {
   userId: string
@@ -14,5 +22,23 @@ export interface NewNotice {
 
 /** A notice commits with its cause. The caller holds the user's lock, which keeps the ids in the order of their commits. */
 export const notify = async (tx: Tx, { blanks = {}, ...notice }: NewNotice): Promise<void> => {
-  await noticeModel.insert(tx.db, { ...notice, blanks, createdAt: tx.clock.now() })
+  const { notifications } = orNotFound(await userModel.find(tx.db, notice.userId))
+  const { push, sms } = channelsOf(notice.kind, notifications)
+  const now = tx.clock.now()
+  await noticeModel.insert(tx.db, { ...notice, blanks, muted: !push, smsDueAt: sms ? now : null, createdAt: now })
+  if (sms) {
+    tx.afterCommit('Texting a notice', SmsOutboxService.sendDue)
+  }
+}
+
+export const poll = async (ctx: Context, voice: Voice, userId: string, since?: string): Promise<Notice[]> =>
+  (await noticeModel.listToPush(ctx.db, userId, since, POLL_SIZE)).map((row) => toNotice(voice, row))
+
+export const inbox = async (ctx: Context, voice: Voice, userId: string, cursor?: string): Promise<Page<Notice>> => {
+  const rows = await noticeModel.listBefore(ctx.db, userId, cursor, PAGE_SIZE + 1)
+  return toPage(rows.map((row) => toNotice(voice, row)), ({ id }) => id)
+}
+
+export const markRead = async (ctx: Context, userId: string, upTo: string): Promise<void> => {
+  await noticeModel.markRead(ctx.db, userId, upTo)
 }

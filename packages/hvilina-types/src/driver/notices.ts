@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idSchema, instantSchema } from '../common'
+import { idSchema, instantSchema, pageQuerySchema, pageSchema } from '../common'
 import type { Api } from '../endpoint'
 
 export const noticeKindSchema = z.enum([
@@ -24,14 +24,18 @@ export const noticeKindSchema = z.enum([
 ])
 export type NoticeKind = z.infer<typeof noticeKindSchema>
 
+/** A later notice has a greater number. */
+const noticeIdSchema = z.string().regex(/^\d{1,15}$/)
+
 export const noticeSchema = z.object({
-  id: idSchema,
+  id: noticeIdSchema,
   kind: noticeKindSchema,
   title: z.string(),
   body: z.string(),
   /** What a tap on the notice opens. */
   rentalId: idSchema.nullable(),
   carId: idSchema.nullable(),
+  read: z.boolean(),
   createdAt: instantSchema,
 }).meta({ id: 'Notice' })
 export type Notice = z.infer<typeof noticeSchema>
@@ -41,7 +45,20 @@ export const noticeApi = {
     method: 'get',
     path: '/notifications',
     summary: 'The notices after the last one seen, oldest first',
-    query: z.object({ since: z.string().regex(/^\d{1,15}$/).optional() }),
+    query: z.object({ since: noticeIdSchema.optional() }),
     reply: z.array(noticeSchema),
+  },
+  inbox: {
+    method: 'get',
+    path: '/notifications/inbox',
+    summary: 'Every notice, newest first',
+    query: pageQuerySchema,
+    reply: pageSchema(noticeSchema),
+  },
+  markRead: {
+    method: 'post',
+    path: '/notifications/read',
+    summary: 'Mark a notice and all before it as read',
+    body: z.object({ upTo: noticeIdSchema }),
   },
 } as const satisfies Api

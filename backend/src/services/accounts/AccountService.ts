@@ -1,0 +1,35 @@
+import type { Preferences, User } from '@hvilina/types'
+import type { UserRow } from '../../models/accounts/tables'
+import * as userModel from '../../models/accounts/userModel'
+import * as standingModel from '../../models/billing/standingModel'
+import { orNotFound } from '../../utils/AppError'
+import { type Context, inTransaction } from '../context'
+
+export const toUser = async (ctx: Context, row: UserRow): Promise<User> => {
+  const { debt, hasCard } = await standingModel.find(ctx.db, row.id)
+  return {
+    id: row.id,
+    authId: row.authId,
+    phone: row.phone,
+    fullName: row.fullName,
+    birthDate: row.birthDate,
+    licenceNumber: row.licenceSealed && ctx.vault.open(row.licenceSealed),
+    licenceIssued: row.licenceIssued,
+    status: row.status,
+    rejectReason: row.rejectReason,
+    bonusBalance: row.bonusBalance,
+    debt,
+    hasCard,
+    language: row.language,
+    notifications: row.notifications,
+    createdAt: row.createdAt.toISOString(),
+  }
+}
+
+export const find = async (ctx: Context, id: string): Promise<User> => toUser(ctx, orNotFound(await userModel.find(ctx.db, id)))
+
+export const setPreferences = (ctx: Context, id: string, { language, notifications }: Preferences): Promise<User> =>
+  inTransaction(ctx, async (tx) => {
+    const user = orNotFound(await userModel.lock(tx.db, id))
+    return toUser(tx, await userModel.update(tx.db, id, { language, notifications: { ...user.notifications, ...notifications } }))
+  })
