@@ -4,11 +4,13 @@ import type pg from 'pg'
 import createApp from './app'
 import type { Config } from './config/config'
 import jobs from './jobs'
+import { listenToCars } from './jobs/carListener'
 import { startScheduler } from './jobs/scheduler'
 import { createVoices } from './lang/i18n'
 import { createDb, createPool, migrate } from './models/database'
 import { createLimiter } from './models/rateLimits'
 import type { Adapters } from './ports'
+import * as TelemetryService from './services/cars/TelemetryService'
 import type { Context } from './services/context'
 import { createBackground } from './utils/background'
 import { createBatcher } from './utils/batcher'
@@ -41,7 +43,7 @@ const createContext = (config: Config, adapters: Adapters, log: Logger, pool: pg
     limiter: createLimiter(pool, config.sharedLimitScale, vault.fingerprint),
     memo: createMemo(),
     background: createBackground(log),
-    telemetry: createBatcher({ lingerMs: 50, maxBatch: 2000, handle: async () => {} }),
+    telemetry: createBatcher({ lingerMs: 50, maxBatch: 2000, handle: (reports) => TelemetryService.store(ctx, reports) }),
     verdicts: createSignals(),
   }
   return ctx
@@ -56,7 +58,8 @@ export const startServer = async (config: Config, adapters: Adapters, log: Logge
     await pool.end()
     throw error
   })
-  const scheduler = startScheduler(ctx, jobs)
+  const carListener = await listenToCars(ctx, pool)
+  const scheduler = startScheduler(ctx, [...carListener.jobs, ...jobs])
 
   const settle = async (): Promise<void> => {
     await ctx.telemetry.flush()
@@ -72,6 +75,7 @@ export const startServer = async (config: Config, adapters: Adapters, log: Logge
     close: async () => {
       await promisify(http.close.bind(http))()
       await scheduler.stop()
+      await carListener.stop()
       await settle()
       await pool.end()
     },

@@ -91,6 +91,7 @@ CREATE TABLE commands (
 CREATE UNIQUE INDEX one_command_in_flight_per_car ON commands (car_id) WHERE status = 'sent';
 CREATE INDEX ON commands (car_id, id);
 CREATE INDEX ON commands (rental_id);
+CREATE INDEX ON commands USING brin (created_at);
 
 CREATE TABLE track_points (
   rental_id text NOT NULL REFERENCES rentals,
@@ -100,6 +101,7 @@ CREATE TABLE track_points (
   lng double precision NOT NULL,
   PRIMARY KEY (rental_id, seq)
 );
+CREATE INDEX ON track_points USING brin (at);
 
 CREATE TABLE ratings (
   rental_id text PRIMARY KEY REFERENCES rentals,

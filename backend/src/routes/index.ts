@@ -7,6 +7,7 @@ import billingRoutes from './billingRoutes'
 import catalogueRoutes from './catalogueRoutes'
 import describeApi from './describeApi'
 import radarRoutes from './radarRoutes'
+import rentalRoutes from './rentalRoutes'
 import { type Route, route } from './route'
 import staffRoutes from './staffRoutes'
 import supportRoutes from './supportRoutes'
@@ -16,6 +17,7 @@ import upkeepRoutes from './upkeepRoutes'
 /** The whole route table. Express tries it from the top, so the busiest routes come first. */
 const routes: Route[] = [
   ...catalogueRoutes,
+  ...rentalRoutes,
   ...accountRoutes,
   ...billingRoutes,
   ...radarRoutes,

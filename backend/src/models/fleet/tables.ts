@@ -36,7 +36,7 @@ export interface CarStatus {
   placedMs: number
   /** A position too far off to believe until the next report agrees. */
   jump: Point & { ms: number } | null
-  /** How many reports have shown it running or moving, and the time of the last. The count orders reports of equal time. */
+  /** How many reports have shown the engine running, and the time of the last. The count orders reports of equal time. */
   runCount: number
   ranMs: number
   abroad: boolean

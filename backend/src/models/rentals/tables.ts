@@ -94,4 +94,6 @@ export interface RentalTables {
 }
 
 export type RentalRow = Selectable<RentalsTable>
+/** A rental whose driver still has an account, as every active one has. */
+export type OwnedRentalRow = RentalRow & { userId: string }
 export type CommandRow = Selectable<CommandsTable>

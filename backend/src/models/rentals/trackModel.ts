@@ -1,0 +1,23 @@
+import type { Point } from '@hvilina/types'
+import { sql } from 'kysely'
+import type { Db } from '../database'
+
+const SHOWN_POINTS = 1000
+
+export type TrackPoint = Point & { rentalId: string, ms: number }
+
+export const insert = (db: Db, points: TrackPoint[]): Promise<unknown> => sql`
+  INSERT INTO track_points (rental_id, at, lat, lng)
+  SELECT "rentalId", to_timestamp(ms / 1000), lat, lng
+  FROM json_to_recordset(${JSON.stringify(points)}) AS point("rentalId" text, ms float8, lat float8, lng float8)
+`.execute(db)
+
+/** A long track is thinned evenly, and keeps both of its ends. */
+export const list = async (db: Db, rentalId: string): Promise<Point[]> => (await sql<Point>`
+  SELECT lat, lng
+  FROM (SELECT lat, lng, row_number() OVER (ORDER BY seq) AS place, count(*) OVER () AS total FROM track_points WHERE rental_id = ${rentalId}) AS track
+  WHERE (place - 1) % (total / ${SHOWN_POINTS} + 1) = 0 OR place = total
+  ORDER BY place
+`.execute(db)).rows
+
+export const removeOlder = (db: Db, before: Date): Promise<unknown> => db.deleteFrom('trackPoints').where('at', '<', before).execute()
