@@ -11,8 +11,8 @@ interface Stop {
   params?: object
 }
 
-/** The screens that belong to one stage of a rental, and close with it. */
-const OF_A_STAGE = ['Rental', 'Inspection', 'Problem', 'Refuel']
+/** The screens that close when a rental moves on to its next stage. */
+const OF_A_STAGE = ['Rental', 'Inspection', 'Problem', 'Refuel', 'Menu']
 
 /** Puts these screens straight above the map. Whatever else is open stays on top, with what was typed into it. */
 const standOn = (...stops: Stop[]) => ({ routes: open }: NavigationState): NavigationAction => {

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react'
+import { isTrip } from '@hvilina/rules'
+import type { ReactElement, ReactNode } from 'react'
 import Plate from '@/components/car/Plate'
 import Screen from '@/components/layout/Screen'
 import Steps from '@/components/ride/Steps'
@@ -12,21 +13,28 @@ import useCallSupport from '@/hooks/ride/useCallSupport'
 import useInsuranceText from '@/hooks/ride/useInsuranceText'
 import useCurrentRental from '@/hooks/useCurrentRental'
 import useT from '@/hooks/useT'
+import type { RentalProps } from '@/models/ride/activeRental'
 
 const ACCIDENT_STEPS = ['stop', 'emergency', 'support', 'photos', 'stay'] as const
+
+/** What a driver can do about the running rental without a call. */
+const Shortcuts = ({ rental: { state, problem } }: RentalProps): ReactNode => {
+  const t = useT()
+  const { replace, navigate } = useAppNavigation()
+  return (!problem || isTrip(state)) && (
+    <Card list>
+      {!problem && <ListRow icon="alert-outline" title={t('ride.problem.title')} onPress={() => replace('Problem')} />}
+      {isTrip(state) && <ListRow icon="gas-station-outline" title={t('ride.refuel.title')} onPress={() => navigate('Refuel')} />}
+    </Card>
+  )
+}
 
 /** All that it shows is on the phone already: it is needed most where there is no network. */
 const HelpScreen = (): ReactElement => {
   const t = useT()
-  const { popTo, navigate } = useAppNavigation()
   const { data: rental } = useCurrentRental()
   const { phone, ...call } = useCallSupport()
   const insurance = useInsuranceText()
-
-  const reportProblem = (): void => {
-    popTo('Rental')
-    navigate('Problem')
-  }
 
   return (
     <Screen title={t('menu.help')} footer={<Button icon="phone" {...call} />}>
@@ -42,7 +50,7 @@ const HelpScreen = (): ReactElement => {
           </>
         )}
       </Card>
-      {rental && <Card list><ListRow icon="alert-outline" title={t('ride.problem.title')} onPress={reportProblem} /></Card>}
+      {rental && <Shortcuts rental={rental} />}
       <Card title={t('ride.help.accident')}><Steps steps={ACCIDENT_STEPS.map((step) => t(`ride.help.steps.${step}`))} /></Card>
       <Card title={t('ride.help.insurance')}><Text>{insurance ?? t('ride.help.insured')}</Text></Card>
     </Screen>

@@ -1,4 +1,5 @@
 import { formatPlate } from '@hvilina/format'
+import { HOUR_MS } from '@hvilina/rules'
 import type { Rental } from '@hvilina/types'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { type ReactElement, useEffect } from 'react'
@@ -6,6 +7,7 @@ import QueryView from '@/components/layout/QueryView'
 import Screen from '@/components/layout/Screen'
 import HelpButton from '@/components/ride/HelpButton'
 import ClosingNotes from '@/components/ride/summary/ClosingNotes'
+import OtherCar from '@/components/ride/summary/OtherCar'
 import Outcome from '@/components/ride/summary/Outcome'
 import RatingCard from '@/components/ride/summary/RatingCard'
 import TrackPicture from '@/components/ride/summary/TrackPicture'
@@ -19,6 +21,11 @@ import useRatingForm from '@/hooks/ride/useRatingForm'
 import useCurrentRental from '@/hooks/useCurrentRental'
 import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
+import { serverNow } from '@/services/serverClock'
+
+/** A problem has just cut this rental short, so its driver still has somewhere to go. */
+const isLeftWithoutCar = ({ problem, endedAt }: Rental): boolean =>
+  problem !== null && endedAt !== null && serverNow() - Date.parse(endedAt) < HOUR_MS
 
 const Summary = ({ rental }: { rental: Rental }): ReactElement => {
   const t = useT()
@@ -47,6 +54,7 @@ const Summary = ({ rental }: { rental: Rental }): ReactElement => {
       {driven && <TrackPicture rental={rental} />}
       <Outcome rental={rental} />
       <ClosingNotes rental={rental} />
+      {isLeftWithoutCar(rental) && <OtherCar rental={rental} />}
       {driven && <RatingCard form={rating} />}
       <Text variant="caption" align="center">
         {car.model} · {formatPlate(car.plate)}

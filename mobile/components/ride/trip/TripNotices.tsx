@@ -11,7 +11,8 @@ const TripNotices = ({ rental }: RentalProps): ReactElement => {
   const t = useT()
   const format = useFormat()
   const { navigate } = useAppNavigation()
-  const { unansweredEndAt, problem, refuelled } = rental
+  const { unansweredEndAt, problem, refuelled, live } = rental
+  const bonus = format.price(LIMITS.refuelBonus)
   return (
     <>
       {unansweredEndAt !== null && (
@@ -32,8 +33,17 @@ const TripNotices = ({ rental }: RentalProps): ReactElement => {
         <Banner
           tone="warning"
           icon="gas-station"
-          text={refuelled ? t('ride.refuel.low') : t('ride.refuel.lowWithBonus', { bonus: format.price(LIMITS.refuelBonus) })}
+          text={refuelled ? t('ride.refuel.low') : t('ride.refuel.lowWithBonus', { bonus })}
           action={{ label: t('ride.refuel.how'), onPress: () => navigate('Refuel') }}
+        />
+      )}
+      {/* The tank reads full before the driver has paid at the till. */}
+      {refuelled && live.ignitionOff && !needsFuel(rental) && (
+        <Banner
+          tone="success"
+          icon="gas-station"
+          text={t('ride.refuel.rewarded', { bonus })}
+          action={{ label: t('ride.refuel.pin'), onPress: () => navigate('Refuel') }}
         />
       )}
     </>
