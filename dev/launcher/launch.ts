@@ -25,7 +25,7 @@ const bundlersOf = ({ DEV_APP_PORT, DEV_OFFICE_PORT }: DevSettings, mode: Mode, 
   }
   return {
     browser: [office, metro('dev/browser', ['--web', '--localhost'], { EXPO_PUBLIC_CONSOLE_URL: consoleUrl })],
-    phone: [office, metro('dev/phone', ['--dev-client', '--lan'], { EXPO_PUBLIC_API_URL: backend.ctx.config.publicUrl })],
+    phone: [office, metro('dev/phone', ['--dev-client', '--lan'], { PORT: String(backend.port) })],
     backend: [],
   }[mode]
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useImperativeHandle } from 'react'
 import { create } from 'zustand'
 import type { ViewfinderProps } from '@/ports'
 import { carPhoto, selfiePhoto } from '../../pictures/samplePhotos'
-import { photograph, svgUrl } from './samples'
+import { svgUrl, toStoredPhoto } from './images'
 
 const useCarShots = create(() => 0)
 
@@ -14,7 +14,7 @@ const SampleViewfinder = ({ ref, facing, onReady }: ViewfinderProps): ReactEleme
 
   useImperativeHandle(ref, () => ({
     take: async () => {
-      const photo = await photograph(scene)
+      const photo = await toStoredPhoto(svgUrl(scene))
       useCarShots.setState(facing === 'back' ? shots + 1 : shots)
       return photo
     },
