@@ -13,6 +13,9 @@ export const save = (db: Db, { id, number, userId, carId, tariffId, terms, booke
   .where('id', '=', id)
   .execute()
 
+export const saveProblem = (db: Db, id: string, problem: RentalRow['problem']): Promise<unknown> =>
+  db.updateTable('rentals').set({ problem }).where('id', '=', id).execute()
+
 /** Takes the lock of the rental's driver, which every change of a rental holds, and then reads the rental. */
 export const lock = async (db: Db, id: string): Promise<RentalRow | undefined> => {
   const rental = db.selectFrom('rentals').where('id', '=', id)

@@ -56,7 +56,7 @@ const refuelled: Reaction = {
     && car.lowestFuelPct < LIMITS.refuelBelowPct && car.fuelPct - car.lowestFuelPct >= LIMITS.refuelRisePct,
   run: async (tx, { rental }) => {
     rental.refuelled = true
-    await BonusService.credit(tx, { userId: rental.userId, amount: LIMITS.refuelBonus, reason: 'refuel', source: `refuel:${rental.id}` })
+    await BonusService.credit(tx, { userId: rental.userId, amount: LIMITS.refuelBonus, reason: 'refuel', source: rental.id })
   },
 }
 

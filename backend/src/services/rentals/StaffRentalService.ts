@@ -1,15 +1,20 @@
 import { isActive, isBooking } from '@hvilina/rules'
 import * as rentalModel from '../../models/rentals/rentalModel'
-import AppError from '../../utils/AppError'
+import type { RentalRow } from '../../models/rentals/tables'
+import AppError, { orNotFound } from '../../utils/AppError'
 import type { Tx } from '../context'
 import * as closing from './closing'
-import { holdRental, requireAllowed, save, tellDriver } from './held'
+import { type HeldRental, holdRental, requireAllowed, save, tellDriver } from './held'
 import { arrive } from './transitions'
 
 // What staff may do to a rental. The caller puts the operator and the reason on record in the same transaction.
 
-/** Closes a rental without the phone or the car. A car that is left open or outside the zone goes to service. */
-export const close = async (tx: Tx, rentalId: string, { at, free }: { at?: Date, free?: boolean } = {}): Promise<void> => {
+interface StaffClosing {
+  at?: Date
+  free?: boolean
+}
+
+const holdClosed = async (tx: Tx, rentalId: string, { at, free }: StaffClosing): Promise<HeldRental> => {
   const held = await holdRental(tx, rentalId)
   const { rental } = held
   const now = tx.clock.now()
@@ -20,8 +25,27 @@ export const close = async (tx: Tx, rentalId: string, { at, free }: { at?: Date,
     throw new AppError('bad_end_time')
   }
   closing.close(tx, held, { at: at ?? now, by: 'staff', free })
-  await tellDriver(tx, held, 'closed_by_staff', { time: rental.endedAt, amount: rental.costTotal })
+  return held
+}
+
+/** The rental as `close` would leave it, with nothing saved. */
+export const previewClose = async (tx: Tx, rentalId: string, options: StaffClosing): Promise<RentalRow> =>
+  (await holdClosed(tx, rentalId, options)).rental
+
+/** Closes a rental without the phone or the car. A car that is left open or outside the zone goes to service. */
+export const close = async (tx: Tx, rentalId: string, options: StaffClosing = {}): Promise<void> => {
+  const held = await holdClosed(tx, rentalId, options)
+  await tellDriver(tx, held, 'closed_by_staff', { time: held.rental.endedAt, amount: held.rental.costTotal })
   await save(tx, held)
+}
+
+/** Decides a problem report that is under review. The bill of a closed rental changes only by a correction. */
+export const decideProblem = async (tx: Tx, rentalId: string, outcome: 'free' | 'noted'): Promise<void> => {
+  const { problem, state } = orNotFound(await rentalModel.lock(tx.db, rentalId))
+  if (problem?.outcome !== 'review') {
+    throw new AppError('wrong_state', { state })
+  }
+  await rentalModel.saveProblem(tx.db, rentalId, { ...problem, outcome })
 }
 
 /** Lets the driver go on to the inspection without the check of their position. */

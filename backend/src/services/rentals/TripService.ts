@@ -13,9 +13,10 @@ export const insure = (ctx: Context, own: OwnRental): Promise<Rental> =>
 
 export const revealFuelPin = (ctx: Context, { id, userId }: OwnRental): Promise<string> => inTransaction(ctx, async (tx) => {
   const held = await holdRental(tx, id, userId)
-  const { fuelPct, fuelPinSealed } = held.car
+  const { lowestFuelPct, fuelPinSealed } = held.car
   requireAllowed(held, 'refuel', tx.clock.now())
-  if (fuelPct >= LIMITS.refuelBelowPct) {
+  // By the trip's lowest level: a driver who pays after filling up needs the PIN with a full tank.
+  if (lowestFuelPct >= LIMITS.refuelBelowPct) {
     throw new AppError('enough_fuel', { limit: LIMITS.refuelBelowPct })
   }
   if (!fuelPinSealed) {
