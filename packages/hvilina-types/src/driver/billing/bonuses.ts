@@ -22,13 +22,15 @@ export const bonusesSchema = pageSchema(bonusEntrySchema).extend({
 })
 export type Bonuses = z.infer<typeof bonusesSchema>
 
+export const PROMO_MAX_LENGTH = 64
+
 export const bonusApi = {
   list: { method: 'get', path: '/bonuses', summary: 'The balance and its history', query: pageQuerySchema, reply: bonusesSchema },
   redeem: {
     method: 'post',
     path: '/bonuses/promo',
     summary: 'Redeem a promo code',
-    body: z.object({ code: textSchema(64).min(1) }),
+    body: z.object({ code: textSchema(PROMO_MAX_LENGTH).min(1) }),
     reply: bonusesSchema.extend({ credited: kopecksSchema }),
   },
 } as const satisfies Api

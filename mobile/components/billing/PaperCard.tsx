@@ -1,0 +1,49 @@
+import type { Paper } from '@hvilina/types'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import Card from '@/components/ui/Card'
+import Logo from '@/components/ui/Logo'
+import Row from '@/components/ui/Row'
+import Text from '@/components/ui/Text'
+import useFormat from '@/hooks/useFormat'
+import useT from '@/hooks/useT'
+import Figure from './Figure'
+
+interface PaperCardProps {
+  title: string
+  paper: Paper
+  children: ReactNode
+}
+
+/** The frame of a receipt or a credit note: its number and date above, its VAT and seller below. */
+const PaperCard = ({ title, paper: { issuedAt, seller, currency, vatPct, vat }, children }: PaperCardProps): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  return (
+    <Card>
+      <Row gap={12}>
+        <Logo size={40} />
+        <View style={styles.titles}>
+          <Text variant="heading" role="heading">{title}</Text>
+          <Text variant="caption">{format.dateTime(issuedAt)} · {t('billing.receipt.currency', { currency })}</Text>
+        </View>
+      </Row>
+      <Divider bold />
+      {children}
+      {vatPct > 0
+        ? <Figure tone="muted" label={t('billing.receipt.vat', { percent: format.number(vatPct) })} value={format.amount(vat)} />
+        : <Text tone="muted">{t('billing.receipt.noVat')}</Text>}
+      <Divider bold />
+      <Text variant="caption" selectable>
+        {[seller.name, t('billing.receipt.taxId', { taxId: seller.taxId }), seller.address, seller.email].join('\n')}
+      </Text>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+})
+
+export default PaperCard
