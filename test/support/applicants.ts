@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto'
-import { accountApi, photoApi } from '@hvilina/types'
+import { accountApi, applicantApi, driverApi, photoApi } from '@hvilina/types'
 import sharp from 'sharp'
 
 export const newPhone = () => `+37533${randomInt(3_000_000, 7_000_000)}`
@@ -38,4 +38,15 @@ export const newApplicant = async (world, details = {}) => {
   const application = await fillApplication(user, details)
   await user.ok(accountApi.apply, { body: application })
   return { ...user, application }
+}
+
+/** The input of an approval or a rejection of the application as it stands. */
+export const decisionOn = async (operator, { id }, reason = 'Documents are in order') => {
+  const { application } = await operator.ok(driverApi.file, { params: { id } })
+  return { params: { id }, body: { revision: application.revision, reason } }
+}
+
+export const approve = async (operator, applicant) => {
+  await operator.ok(applicantApi.approve, await decisionOn(operator, applicant))
+  return applicant
 }

@@ -8,9 +8,13 @@ export const EARLIEST_BIRTH_DATE = '1900-01-01'
 export type ApplicationFault
   = 'bad_name' | 'bad_birth_date' | 'too_young' | 'bad_licence_number' | 'issued_before_birth' | 'too_little_experience'
 
-/** Whole years between two plain dates. From 29 February, a common year is complete on 1 March. */
-export const yearsBetween = (from: string, to: string): number =>
-  Number(to.slice(0, 4)) - Number(from.slice(0, 4)) - (to.slice(5) < from.slice(5) ? 1 : 0)
+const monthOf = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7))
+
+/** Whole months between two plain dates. */
+export const monthsBetween = (from: string, to: string): number => monthOf(to) - monthOf(from) - (to.slice(8) < from.slice(8) ? 1 : 0)
+
+/** From 29 February, a common year is complete on 1 March. */
+export const yearsBetween = (from: string, to: string): number => Math.floor(monthsBetween(from, to) / 12)
 
 const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS
 

@@ -1,4 +1,4 @@
-import { photoApi } from '@hvilina/types'
+import { type officePhotoApi, type Operator, photoApi } from '@hvilina/types'
 import type { Driver } from '../../models/accounts/sessionModel'
 import * as PhotoService from '../../services/accounts/PhotoService'
 import type { Controller, Sender } from '../controller'
@@ -9,3 +9,6 @@ export const upload: Controller<typeof photoApi.upload, Driver> = (ctx, { caller
 
 export const download: Controller<typeof photoApi.download, Driver> = async (ctx, { caller, params }) =>
   sendJpeg(await PhotoService.readOwn(ctx, caller.id, params.id))
+
+export const downloadAsStaff: Controller<typeof officePhotoApi.download, Operator> = async (ctx, { caller, params }) =>
+  sendJpeg(await PhotoService.readAsStaff(ctx, caller.role, params.id))

@@ -2,8 +2,9 @@ import type { Preferences, User } from '@hvilina/types'
 import type { UserRow } from '../../models/accounts/tables'
 import * as userModel from '../../models/accounts/userModel'
 import * as standingModel from '../../models/billing/standingModel'
-import { orNotFound } from '../../utils/AppError'
-import { type Context, inTransaction } from '../context'
+import * as rentalModel from '../../models/rentals/rentalModel'
+import AppError, { orNotFound } from '../../utils/AppError'
+import { type Context, inTransaction, type Tx } from '../context'
 
 export const toUser = async (ctx: Context, row: UserRow): Promise<User> => {
   const { debt, hasCard } = await standingModel.find(ctx.db, row.id)
@@ -33,3 +34,10 @@ export const setPreferences = (ctx: Context, id: string, { language, notificatio
     const user = orNotFound(await userModel.lock(tx.db, id))
     return toUser(tx, await userModel.update(tx.db, id, { language, notifications: { ...user.notifications, ...notifications } }))
   })
+
+/** Who a driver is can't change while they have a car. The caller holds the user's lock. */
+export const refuseDuringRental = async (tx: Tx, id: string): Promise<void> => {
+  if (await rentalModel.findActive(tx.db, { userId: id })) {
+    throw new AppError('rental_active')
+  }
+}

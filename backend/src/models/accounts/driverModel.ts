@@ -1,0 +1,52 @@
+import type { ApplicantQuery, DriverQuery, DriverRow, Page } from '@hvilina/types'
+import { type NotNull, sql } from 'kysely'
+import { debtOf } from '../billing/standingModel'
+import type { Db } from '../database'
+import { listPage } from '../lists'
+import { matchesDriver } from '../staff/driverSearch'
+
+export const listApplicants = (db: Db, query: ApplicantQuery): Promise<Page<{ id: string, fullName: string, appliedAt: Date }>> => listPage(
+  db.selectFrom('users').select(['id', 'fullName', 'appliedAt']).where('status', '=', 'pending')
+    .$narrowType<{ fullName: NotNull, appliedAt: NotNull }>(),
+  query,
+  { appliedAt: ['appliedAt', 'id'] },
+)
+
+export const countApplicants = (db: Db): Promise<{ count: number }> =>
+  db.selectFrom('users').select(db.fn.countAll<number>().as('count')).where('status', '=', 'pending').executeTakeFirstOrThrow()
+
+export const list = (db: Db, query: DriverQuery, region: string): Promise<Page<Omit<DriverRow, 'createdAt'> & { createdAt: Date }>> => {
+  const { search = '', status, debt } = query
+  const debtors = db.selectFrom('charges').select('userId').where('status', 'in', ['failed', 'debt'])
+  const drivers = db.selectFrom('users')
+    .select(({ ref }) => ['id', 'fullName', 'phone', 'status', 'bonusBalance', 'createdAt', debtOf(ref('users.id')).as('debt')])
+    .where((eb) => eb.and({ status }))
+    .$if(search !== '', (found) => found.where(matchesDriver(search, region)))
+    .$if(debt === 'open', (found) => found.where('id', 'in', debtors))
+  return listPage(drivers, query, { createdAt: ['createdAt', 'id'], fullName: [sql`coalesce(full_name, '')`, 'id'] })
+}
+
+export const countTrips = (db: Db, userId: string): Promise<{ count: number }> => db
+  .selectFrom('rentals')
+  .select(db.fn.countAll<number>().as('count'))
+  .where('userId', '=', userId)
+  .where('state', '=', 'finished')
+  .executeTakeFirstOrThrow()
+
+interface BlockDeed {
+  action: string
+  at: Date
+  operator: string
+  reason: string | null
+}
+
+/** The last time that an operator blocked or unblocked the driver. */
+export const findBlockDeed = (db: Db, userId: string): Promise<BlockDeed | undefined> => db
+  .selectFrom('auditLog')
+  .innerJoin('operators', 'operators.id', 'auditLog.operatorId')
+  .select(['action', 'at', 'operators.name as operator', 'reason'])
+  .where('userId', '=', userId)
+  .where('action', 'in', ['driver.block', 'driver.unblock'])
+  .orderBy('auditLog.id', 'desc')
+  .limit(1)
+  .executeTakeFirst()
