@@ -1,6 +1,6 @@
 import { CssBaseline, ThemeProvider } from '@mui/material'
 import { QueryClientProvider } from '@tanstack/react-query'
-import type { ReactNode } from 'react'
+import { lazy, type ReactNode, Suspense } from 'react'
 import { createBrowserRouter, RouterProvider } from 'react-router-dom'
 import { Slide, ToastContainer } from 'react-toastify'
 import { Crashed, NoSuchPage, OnDuty } from '@/components/shell/deadEnds'
@@ -10,7 +10,13 @@ import Office from '@/pages/Office'
 import routes from '@/pages/routes'
 import queryClient from '@/services/queryClient'
 
+const Join = lazy(() => import('@/pages/staff/Join'))
+
 const router = createBrowserRouter([{
+  path: '/join',
+  element: <Suspense><Join /></Suspense>,
+  errorElement: <Crashed />,
+}, {
   element: <Office />,
   errorElement: <Crashed />,
   children: [

@@ -53,6 +53,7 @@ export const theme = createTheme({
       defaultProps: { disableElevation: true, disableFocusRipple: true },
       styleOverrides: {
         root: { borderRadius: 12, whiteSpace: 'nowrap', flexShrink: 0 },
+        sizeSmall: { minWidth: 0, paddingInline: 10 },
         sizeMedium: { minHeight: 40, paddingInline: 16 },
         sizeLarge: { minHeight: 48 },
       },

@@ -1,7 +1,7 @@
 export default `
 CREATE TABLE operators (
   id text PRIMARY KEY,
-  email text NOT NULL CONSTRAINT one_operator_per_email UNIQUE,
+  email text NOT NULL UNIQUE,
   name text NOT NULL,
   role text NOT NULL CHECK (role IN ('support', 'fleet', 'admin')),
   disabled boolean NOT NULL DEFAULT false,
@@ -59,7 +59,7 @@ CREATE TABLE help_texts (
 CREATE FUNCTION name_words(name text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   SELECT array_remove(regexp_split_to_array(translate(lower(name),
     'АБВГДЕЖЗИІЙКЛМНОПРСТУЎФХЦЧШЩЪЫЬЭЮЯЁё''’ʼ',
-    'абвгдежзиійклмнопрстуўфхцчшщъыьэюяее'), '[[:space:][:punct:]\\\\]+'), '')
+    'абвгдежзиійклмнопрстуўфхцчшщъыьэюяее'), '[[:space:][:punct:]<|>]+'), '')
 $$;
 CREATE INDEX users_by_name ON users USING gin (array_to_tsvector(name_words(full_name)));
 CREATE INDEX users_by_phone_ending ON users (reverse(phone) text_pattern_ops);

@@ -22,6 +22,7 @@ export const listPage = async <Tables, From extends keyof Tables, Row, Sort exte
   query: SelectQueryBuilder<Tables, From, Row>,
   { sort, order, cursor }: ListQuery<Sort>,
   sorts: NoInfer<Record<Sort, (StringReference<Tables, From> | Expression<unknown>)[]>>,
+  size: number = LIST_PAGE_SIZE,
 ): Promise<Page<Row>> => {
   const keys = sorts[sort].map((key) => (typeof key === 'string' ? sql.ref(key) : key))
   const after = Buffer.from(cursor ?? '', 'base64url').toString().split(SEPARATOR)
@@ -29,14 +30,14 @@ export const listPage = async <Tables, From extends keyof Tables, Row, Sort exte
 
   const rows = await keys.reduce<typeof query>((sorted, key) => sorted.orderBy(key, order), cursor ? query.where(pastCursor) : query)
     .select(sql<string[]>`ARRAY[${sql.join(keys.map((key) => sql`(${key})::text`))}]`.as('keyset'))
-    .limit(LIST_PAGE_SIZE + 1)
+    .limit(size + 1)
     .$castTo<Row & { keyset: string[] }>()
     .execute()
     .catch((error: unknown) => {
       throw cursor && error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION) ? new AppError('unreadable_request') : error
     })
 
-  const { items, next } = toPage(rows, ({ keyset }) => Buffer.from(keyset.join(SEPARATOR)).toString('base64url'), LIST_PAGE_SIZE)
+  const { items, next } = toPage(rows, ({ keyset }) => Buffer.from(keyset.join(SEPARATOR)).toString('base64url'), size)
   return { items: items.map(({ keyset, ...row }) => row as Row), next }
 }
 

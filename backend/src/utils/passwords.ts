@@ -1,9 +1,13 @@
+import { hash } from 'node:crypto'
 import bcrypt from 'bcrypt'
 
 const COST = 12
 
-export const hashPassword = (password: string): Promise<string> => bcrypt.hash(password.normalize(), COST)
+// bcrypt reads only 72 bytes, which is 36 Cyrillic letters.
+const digest = (password: string): string => hash('sha256', `hvilina ${password.normalize()}`, 'base64')
 
-/** Takes as long with no hash as with one, so that the delay does not tell whether an account exists. */
-export const isPassword = (password: string, hash: string | null | undefined): Promise<boolean> =>
-  (hash ? bcrypt.compare(password.normalize(), hash) : hashPassword(password).then(() => false))
+export const hashPassword = (password: string): Promise<string> => bcrypt.hash(digest(password), COST)
+
+/** Takes as long with no stored hash as with one, so that the delay does not tell whether an account exists. */
+export const isPassword = (password: string, stored: string | null | undefined): Promise<boolean> =>
+  (stored ? bcrypt.compare(digest(password), stored) : hashPassword(password).then(() => false))

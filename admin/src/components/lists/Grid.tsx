@@ -49,6 +49,8 @@ const look = {
   '--DataGrid-rowBorderColor': colours.line,
   '.MuiDataGrid-columnHeaderTitle': { color: colours.muted, fontSize: '0.8125rem', fontWeight: 600 },
   '.MuiDataGrid-columnSeparator': { display: 'none' },
+  '.MuiDataGrid-row--dynamicHeight > .MuiDataGrid-cell': { display: 'flex', alignItems: 'center', minHeight: 48, py: 1, overflowWrap: 'anywhere' },
+  b: { fontWeight: 700 },
   '.MuiDataGrid-row:hover': { bgcolor: colours.page },
   '& :is(.MuiDataGrid-cell, .MuiDataGrid-columnHeader):focus-within:not(:focus-visible)': { outline: 'none' },
 } satisfies SxProps

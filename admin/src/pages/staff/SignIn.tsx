@@ -5,7 +5,7 @@ import { Form, SubmitButton } from '@/components/forms/Form'
 import TextInput from '@/components/forms/TextInput'
 import Doorway from '@/components/shell/Doorway'
 import CodeInput from '@/components/staff/CodeInput'
-import { strings } from '@/lang/signIn'
+import { strings } from '@/lang/staff/signIn'
 import * as SessionService from '@/services/SessionService'
 
 const SignIn = (): ReactNode => (

@@ -6,7 +6,9 @@ const SHORTEST_ENDING = 4
 /** An indexed condition on `users`: a phone however it is typed, its last digits, or the beginnings of a name's words in any order. */
 export const matchesDriver = (typed: string, region: string): Expression<SqlBool> => {
   if (/\p{L}/u.test(typed)) {
-    return sql`array_to_tsvector(name_words(users.full_name)) @@ ('''' || array_to_string(name_words(${typed}), ''':* & ''') || ''':*')::tsquery`
+    // Such as: иван:* & пет:*
+    const prefixes = sql`(nullif(array_to_string(name_words(${typed}), ':* & '), '') || ':*')::tsquery`
+    return sql`array_to_tsvector(name_words(users.full_name)) @@ ${prefixes}`
   }
   const digits = (parsePhone(typed, region) ?? typed).match(/\d/g) ?? []
   return digits.length < SHORTEST_ENDING ? sql`false` : sql`reverse(users.phone) LIKE ${`${digits.reverse().join('')}%`}`

@@ -1,13 +1,16 @@
 import { z } from 'zod'
-import { countSchema, idSchema, instantSchema } from '../../common'
+import { countSchema, idSchema, instantSchema, pageSchema } from '../../common'
 import { carClassSchema, tariffKindSchema } from '../../driver/fleet'
+import type { Api } from '../../endpoint'
+import { listQuerySchema } from '../lists'
 import { roleSchema } from '../roles'
+import { periodSchema } from './shared'
 
 export const AUDIT_ACTIONS = [
   'applicant.approve', 'applicant.reject',
   'driver.block', 'driver.unblock', 'driver.credit', 'driver.write_off',
   'rental.unlock', 'rental.lock', 'rental.waive_arrival', 'rental.cancel', 'rental.end', 'rental.correct', 'rental.fine',
-  'dispute.answer', 'dispute.resolve',
+  'rental.accept_problem', 'rental.decline_problem', 'dispute.resolve',
   'car.add', 'car.edit', 'car.import', 'car.retire', 'car.hold', 'car.release', 'car.unlock', 'car.lock',
   'damage.add', 'damage.repair', 'damage.dismiss', 'alert.close',
   'zone.add', 'zone.edit', 'zone.delete', 'zone.import', 'map.edit',
@@ -34,3 +37,29 @@ export const auditDetailsSchema = z.object({
   tariffKind: tariffKindSchema,
 }).partial()
 export type AuditDetails = z.infer<typeof auditDetailsSchema>
+
+const auditEntrySchema = z.object({
+  id: z.int(),
+  at: instantSchema,
+  /** Null for what was done from the server's command line. */
+  operatorName: z.string().nullable(),
+  action: z.enum(AUDIT_ACTIONS),
+  /** Its label is a name, a plate or a rental's number. */
+  subject: auditSubjectSchema.extend({ label: z.string() }).nullable(),
+  /** Null once the driver whom it was about has deleted their account. */
+  reason: z.string().nullable(),
+  details: auditDetailsSchema,
+})
+export type AuditEntry = z.infer<typeof auditEntrySchema>
+
+const auditQuerySchema = listQuerySchema(['at']).extend({
+  ...periodSchema.shape,
+  operatorId: idSchema.optional(),
+  subjectId: idSchema.optional(),
+  action: z.enum(AUDIT_ACTIONS).optional(),
+})
+export type AuditQuery = z.infer<typeof auditQuerySchema>
+
+export const auditApi = {
+  list: { method: 'get', path: '/office/audit', summary: 'Who did what, and why', query: auditQuerySchema, reply: pageSchema(auditEntrySchema) },
+} as const satisfies Api
