@@ -1,5 +1,5 @@
 .desk { display: flex; flex: 1; min-width: 0; justify-content: center; font-family: var(--font); }
-.desk[data-framed='true'] { gap: 20px; padding-left: 32px; background: var(--line); }
+.desk[data-framed='true'] { gap: 20px; padding-left: 32px; background: var(--desk); }
 
 .phone { position: relative; display: flex; flex: 1; flex-direction: column; min-width: 0; overflow: clip; background: var(--page); }
 

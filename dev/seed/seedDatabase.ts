@@ -9,6 +9,8 @@ import seedCity from './seedCity'
 const seedDatabase = async (backend: DevBackend, city: City): Promise<void> => {
   if (await seedCity(backend.ctx, city)) {
     await Promise.all([seedOperators(backend.ctx), ...TEST_DRIVERS.map((driver) => createTestDriver(backend, driver))])
+    // With a session left over, the first real sign-in would raise a warning.
+    await backend.ctx.db.deleteFrom('sessions').execute()
   }
 }
 

@@ -1,4 +1,6 @@
-body:has(> .panel) { max-width: 860px; margin: 24px auto; background: var(--line); }
+:root { --desk: color-mix(in srgb, var(--page) 93%, black); }
+
+body:has(> .panel) { max-width: 860px; margin: 0 auto; background: var(--desk); }
 
 .panel { display: grid; gap: 12px; padding: 20px 24px; color: var(--text); font: 500 13px/1.4 var(--font); font-variant-numeric: tabular-nums; }
 .panel * { box-sizing: border-box; margin: 0; }
