@@ -1,4 +1,5 @@
 import type { Adapters } from '@/ports'
+import localPurchases from '../../app/localPurchases'
 import useHandset from '../useHandset'
 import camera from './camera'
 import CardForm from './CardForm'
@@ -17,6 +18,7 @@ const createAdapters = (apiUrl: string): Adapters => ({
   position,
   camera,
   notifications,
+  purchases: localPurchases,
   tokenStore: {
     read: async () => useHandset.getState().token,
     write: async (token) => void useHandset.setState({ token }),
