@@ -4,6 +4,7 @@ import express, { type Express } from 'express'
 import helmet from 'helmet'
 import nocache from 'nocache'
 import errorHandler from './middlewares/errorHandler'
+import officePages from './middlewares/officePages'
 import routes from './routes'
 import type { Context } from './services/context'
 import AppError from './utils/AppError'
@@ -21,6 +22,9 @@ const createApp = (ctx: Context): Express => {
 
   for (const { endpoint, serve } of routes) {
     app[endpoint.method](endpoint.path, (req, res) => serve(ctx, req, res))
+  }
+  if (ctx.config.officeFolder) {
+    app.use(officePages(ctx.config.officeFolder))
   }
   app.use(() => {
     throw new AppError('not_found')

@@ -28,4 +28,6 @@ export interface Config {
   corsOrigins: (string | RegExp)[]
   /** Multiplies each rate limit that counts per address or over everyone. */
   sharedLimitScale: number
+  /** The built back office, where this server is to serve it. */
+  officeFolder?: string
 }
