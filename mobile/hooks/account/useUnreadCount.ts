@@ -1,0 +1,7 @@
+import { noticeApi } from '@hvilina/types'
+import usePages from '@/hooks/usePages'
+
+/** Counts no further than the inbox's first page. */
+const useUnreadCount = (): number => usePages(noticeApi.inbox).data?.[0]?.items.filter(({ read }) => !read).length ?? 0
+
+export default useUnreadCount
