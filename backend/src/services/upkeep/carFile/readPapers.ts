@@ -14,9 +14,11 @@ const BLANK = /^(\p{Pd}+|n\/?a|nan|null|none|нет|н\/д|#.+[!?]|#n\/a|#н\/д
 const KEPT_AS_TEXT = /^="(.*)"$|^'(.*)$/
 /** What a spreadsheet makes of a long number, losing its last digits. */
 const EXPONENT = /^\d([.,]\d+)?E\+\d+$/i
+/** A whole number in a column that is formatted with decimals. */
+const ZERO_DECIMALS = /^(\d+)[.,]00?$/
 
-const tidy = (cell = ''): string =>
-  cell.normalize().replace(/\p{Cf}/gu, '').replace(/\s+/g, ' ').trim().replace(KEPT_AS_TEXT, '$1$2').replace(BLANK, '')
+const tidy = (cell = ''): string => cell.normalize().replace(/\p{Cf}/gu, '').replace(/\s+/g, ' ').trim()
+  .replace(KEPT_AS_TEXT, '$1$2').replace(ZERO_DECIMALS, '$1').replace(BLANK, '')
 
 /** No car goes 1.2 km on a tank, so `1,200` and `1.200` can only be thousands, and any other comma or point is a decimal one. */
 const kilometresOf = (text: string): number => {

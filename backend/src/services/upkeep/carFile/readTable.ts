@@ -2,7 +2,7 @@ import { CAR_FILE_LIMITS } from '@hvilina/types'
 import { type CsvError, parse } from 'csv-parse/sync'
 import type { Voice } from '../../../lang/i18n'
 import AppError from '../../../utils/AppError'
-import { type Column, columnOf } from './vocabulary'
+import { type Column, columnOf, isTotal } from './vocabulary'
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -55,7 +55,7 @@ const columnsOf = (header: string[], { say }: Voice): (Column | undefined)[] => 
   return columns
 }
 
-/** Finds the table of cars in CSV text, whatever its delimiter, and whatever title and empty rows surround it. */
+/** Finds the table of cars in CSV text, whatever its delimiter, and whatever title, empty rows, repeated headers and total it has. */
 export const readTable = (text: string, voice: Voice): Table => {
   const records = recordsOf(text)
   const headerAt = indexOfMost(records.slice(0, HEADER_DEPTH).map(headingCount))
@@ -65,7 +65,7 @@ export const readTable = (text: string, voice: Voice): Table => {
   const body = records
     .map((record, index) => ({ record, row: index + 1 }))
     .slice(headerAt + 1)
-    .filter(({ record }) => record.some((cell, index) => cell.trim() && cell !== header[index]))
+    .filter(({ record }) => record.some((cell, index) => cell.trim() && cell !== header[index]) && !isTotal(record.find(Boolean)))
   if (body.length === 0) {
     throw new AppError('no_cars')
   }

@@ -47,3 +47,5 @@ export const bodyOf = dictionary<CarBody>({
   saloon: ['saloon', 'sedan', 'liftback', 'седан', 'лифтбек', 'лифтбэк'],
   suv: ['suv', 'crossover', 'кроссовер', 'внедорожник', 'красовер'],
 })
+
+export const isTotal = (firstCell = ''): boolean => ['total', 'итого', 'всего', 'усяго'].includes(wordKey(firstCell))

@@ -5,7 +5,7 @@ import { orient2d } from 'robust-predicates'
 import AppError from '../../../utils/AppError'
 import { findCrossing } from './findCrossing'
 
-export const samePosition = (a: Position | undefined, b: Position | undefined): boolean => a?.[0] === b?.[0] && a?.[1] === b?.[1]
+const samePosition = (a: Position | undefined, b: Position | undefined): boolean => a?.[0] === b?.[0] && a?.[1] === b?.[1]
 
 /** Closed, and with no corner twice in a row, as a double click leaves it. */
 const tidyRing = (ring: Position[]): Position[] =>

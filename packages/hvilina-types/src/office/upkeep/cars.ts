@@ -11,7 +11,8 @@ export const FULL_RANGE_KM = { min: 50, max: 2000 }
 
 /** What staff enter of a car, in the form or in a file. */
 export const carPapersSchema = z.object({
-  plate: z.string().trim().regex(/^(?=.*\d)[\p{L}\d][\p{L}\d\p{Zs}\p{Pd}]{2,13}[\p{L}\d]$/u),
+  /** Four to nine letters and digits, with any spaces and hyphens between them. */
+  plate: z.string().trim().regex(/^(?=.*\d)[\p{L}\d](?:[\p{Zs}\p{Pd}]{0,3}[\p{L}\d]){3,8}$/u),
   model: textSchema(60).min(2),
   class: carClassSchema,
   body: carBodySchema,

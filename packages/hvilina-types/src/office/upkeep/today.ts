@@ -1,10 +1,11 @@
 import { z } from 'zod'
 import { byIdSchema, countSchema, idSchema, instantSchema, plainDateSchema } from '../../common'
-import { problemKindSchema } from '../../driver/rentals'
+import { problemKindSchema, problemOutcomeSchema } from '../../driver/rentals'
 import type { Api } from '../../endpoint'
 import { reasonedSchema } from '../roles'
+import { queueSizeSchema } from '../staff/shared'
 
-/** Days and hours are those of the country's time zone. Revenue is what was billed less what was credited, in kopecks. */
+/** Days and hours are those of the country's time zone. Money is kopecks. */
 const todaySchema = z.object({
   /** Since midnight, and over the same hours of the same weekday a week ago. */
   revenue: z.object({ today: z.int(), weekAgo: z.int() }),
@@ -32,7 +33,7 @@ const attentionItemSchema = z.object({
   plate: z.string(),
   fuelPct: countSchema,
   rentalId: idSchema.nullable(),
-  problem: z.object({ kind: problemKindSchema, note: z.string().nullable() }).nullable(),
+  problem: z.object({ kind: problemKindSchema, outcome: problemOutcomeSchema, note: z.string().nullable() }).nullable(),
   /** Null where it is not known when the cause began. */
   since: instantSchema.nullable(),
 })
@@ -50,5 +51,6 @@ export const todayApi = {
     query: z.object({ carId: idSchema.optional() }),
     reply: attentionSchema,
   },
+  attentionCount: { method: 'get', path: '/office/attention/count', summary: 'How much needs attention', reply: queueSizeSchema },
   closeAlert: { method: 'post', path: '/office/alerts/:id/closure', summary: 'Close an alert', params: byIdSchema, body: reasonedSchema },
 } as const satisfies Api

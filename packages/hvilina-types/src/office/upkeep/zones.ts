@@ -17,7 +17,7 @@ const zoneFileQuerySchema = z.object({
 
 const zoneFileSchema = z.object({
   zones: z.array(zoneDraftSchema),
-  /** Points and open lines, which can't be zones. */
+  /** Points and lines, which can't be zones. */
   skipped: countSchema,
 })
 export type ZoneFile = z.infer<typeof zoneFileSchema>
