@@ -9,6 +9,8 @@ import useLayer from '@/hooks/useLayer'
 
 // Children of a CityMap. They draw on it and render nothing themselves.
 
+const STREET_ZOOM = 14.5
+
 const creditOf = ({ attribution, tileUrl, layers }: StoredBaseMap): string =>
   attribution ?? (tileUrl ? '' : [...new Set(layers.flatMap((layer) => layer.attribution ?? []))].join(' · '))
 
@@ -47,5 +49,14 @@ export const FitView = ({ points }: { points: Point[] }): null => {
   const fit = useEffectEvent(() => fitPoints(map, points))
   const ready = points.length > 0
   useEffect(() => fit(), [map, ready])
+  return null
+}
+
+/** Opens on a point at street level, and follows it when it moves out of sight. */
+export const KeepInView = ({ lat, lng }: Point): null => {
+  const map = useMap()
+  const open = useEffectEvent(() => void map.setView({ lat, lng }, STREET_ZOOM, { animate: false }))
+  useEffect(() => open(), [map])
+  useEffect(() => void map.panInside({ lat, lng }, { padding: [48, 48] }), [map, lat, lng])
   return null
 }

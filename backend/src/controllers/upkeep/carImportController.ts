@@ -3,8 +3,8 @@ import { carFileTemplate } from '../../services/upkeep/carFile/template'
 import * as CarImportService from '../../services/upkeep/CarImportService'
 import type { Controller } from '../controller'
 
-export const template: Controller<typeof carImportApi.template> = (_ctx, { voice }) =>
-  (res) => res.attachment('hvilina-cars.csv').send(carFileTemplate(voice))
+export const template: Controller<typeof carImportApi.template> = (ctx, { query }) =>
+  (res) => res.attachment('hvilina-cars.csv').send(carFileTemplate(ctx.voices[query.language]))
 
 export const preview: Controller<typeof carImportApi.preview> = (ctx, { file, voice }) => CarImportService.preview(ctx, file, voice)
 

@@ -17,7 +17,7 @@ export const edit: Controller<typeof officeCarApi.edit, Operator> = (ctx, { call
   FleetService.save(ctx, caller, papers, reason, params.id)
 
 export const hold: Controller<typeof officeCarApi.hold, Operator> = (ctx, { caller, params, body }) =>
-  CarCareService.hold(ctx, caller, params.id, body.hold, body.reason)
+  CarCareService.hold(ctx, caller, params.id, body)
 
 export const command: Controller<typeof officeCarApi.command, Operator> = async (ctx, { caller, params, body, voice }) => {
   const verdict = await CarCareService.command(ctx, caller, params.id, body)

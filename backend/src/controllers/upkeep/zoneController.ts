@@ -12,12 +12,12 @@ export const edit: Controller<typeof officeZoneApi.edit, Operator> = (ctx, { cal
 export const remove: Controller<typeof officeZoneApi.remove, Operator> = (ctx, { caller, params, body }) =>
   ZoneService.remove(ctx, caller, params.id, body.reason)
 
-export const preview: Controller<typeof officeZoneApi.preview> = (ctx, { file, query, voice }) =>
-  readZoneFile(file, { kind: query.kind, capital: ctx.config.country.centre, voice })
+export const preview: Controller<typeof officeZoneApi.preview> = (ctx, { file, voice }) =>
+  readZoneFile(file, ctx.config.country.centre, voice)
 
 export const importAll: Controller<typeof officeZoneApi.import, Operator> = async (ctx, { caller, file, query, voice }) => {
-  const found = await readZoneFile(file, { kind: query.kind, capital: ctx.config.country.centre, voice })
-  await ZoneService.importAll(ctx, caller, found.zones, query.mode, query.reason)
+  const found = await readZoneFile(file, ctx.config.country.centre, voice)
+  await ZoneService.importAll(ctx, caller, found, query)
   return found
 }
 

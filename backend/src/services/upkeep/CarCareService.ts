@@ -1,4 +1,4 @@
-import type { CarHold, FleetCar, officeCarApi, Operator, ParsedOf, Verdict } from '@hvilina/types'
+import type { FleetCar, officeCarApi, Operator, ParsedOf, Verdict } from '@hvilina/types'
 import * as carModel from '../../models/fleet/carModel'
 import AppError, { orNotFound } from '../../utils/AppError'
 import * as CarService from '../cars/CarService'
@@ -8,12 +8,13 @@ import { type Context, inTransaction } from '../context'
 import * as AuditService from '../staff/AuditService'
 import * as FleetService from './FleetService'
 
+type Move = ParsedOf<typeof officeCarApi.hold>['body']
 type Order = ParsedOf<typeof officeCarApi.command>['body']
 
 const HOLD_ACTIONS = { staff: 'car.hold', retired: 'car.retire' } as const
 
 /** A rented car can be marked for service, where it goes once the rental ends, but it can't be retired. */
-export const hold = (ctx: Context, operator: Operator, id: string, to: Exclude<CarHold, 'problem'> | null, reason: string): Promise<FleetCar> =>
+export const hold = (ctx: Context, operator: Operator, id: string, { hold: to, reason }: Move): Promise<FleetCar> =>
   inTransaction(ctx, async (tx) => {
     const car = await CarService.setHold(tx, id, to)
     if (to === 'retired' && isRented(car)) {

@@ -1,5 +1,5 @@
 import { polygonsOf } from '@hvilina/rules'
-import type { Operator, Zone, ZoneDraft } from '@hvilina/types'
+import type { Operator, Zone, ZoneDraft, ZoneFile, ZoneImport } from '@hvilina/types'
 import * as catalogueModel from '../../models/fleet/catalogueModel'
 import * as zoneModel from '../../models/upkeep/zoneModel'
 import AppError, { orNotFound } from '../../utils/AppError'
@@ -42,12 +42,13 @@ export const remove = (ctx: Context, operator: Operator, id: string, reason: str
   })
 
 /** Stores the zones that `readZoneFile` found: beside the others, or in place of all zones of their kinds. */
-export const importAll = (ctx: Context, operator: Operator, zones: ZoneDraft[], mode: 'add' | 'replace', reason: string): Promise<void> =>
+export const importAll = (ctx: Context, operator: Operator, file: ZoneFile, { kind, mode, reason }: ZoneImport): Promise<void> =>
   changeZones(ctx, operator, async ({ db }) => {
+    const zones = file.zones.map((zone) => ({ ...zone, kind: zone.kind ?? kind, id: newId() }))
     if (mode === 'replace') {
-      await zoneModel.removeKinds(db, zones.map(({ kind }) => kind))
+      await zoneModel.removeKinds(db, zones.map((zone) => zone.kind))
     }
-    await zoneModel.insert(db, zones.map((zone) => ({ ...zone, id: newId() })))
+    await zoneModel.insert(db, zones)
     return { action: 'zone.import', reason, details: { count: zones.length } }
   })
 

@@ -5,6 +5,8 @@ import { orient2d } from 'robust-predicates'
 import AppError from '../../../utils/AppError'
 import { findCrossing } from './findCrossing'
 
+type Outlined = Pick<ZoneDraft, 'name' | 'polygon'>
+
 const samePosition = (a: Position | undefined, b: Position | undefined): boolean => a?.[0] === b?.[0] && a?.[1] === b?.[1]
 
 /** Closed, and with no corner twice in a row, as a double click leaves it. */
@@ -15,7 +17,8 @@ const isFlat = ([first, second, ...rest]: Position[]): boolean =>
   !first || !second || rest.every((corner) => orient2d(...first, ...second, ...corner) === 0)
 
 /** The zone as it is stored: rings closed and wound as RFC 7946 asks. Refuses an outline that has no clear inside. */
-export const soundZone = async ({ kind, name, polygon }: ZoneDraft): Promise<ZoneDraft> => {
+export const soundZone = async <Zone extends Outlined>(zone: Zone): Promise<Zone> => {
+  const { name, polygon } = zone
   const polygons = polygonsOf(polygon).map((rings) => rings.map(tidyRing))
   const [first, ...others] = polygons
   if (!first || polygons.some((rings) => rings.length === 0 || rings.some(isFlat))) {
@@ -29,10 +32,10 @@ export const soundZone = async ({ kind, name, polygon }: ZoneDraft): Promise<Zon
     }
   }
   const area: Area = others.length > 0 ? { type: 'MultiPolygon', coordinates: polygons } : { type: 'Polygon', coordinates: first }
-  return { kind, name, polygon: rewind(area) as Area }
+  return { ...zone, polygon: rewind(area) as Area }
 }
 
-export const checkCornerCount = (drafts: ZoneDraft[]): void => {
+export const checkCornerCount = (drafts: Outlined[]): void => {
   const corners = drafts.flatMap(({ polygon }) => polygonsOf(polygon).flat(2)).length
   if (corners > ZONE_LIMITS.corners) {
     throw new AppError('zone_too_detailed', { corners, limit: ZONE_LIMITS.corners })

@@ -4,28 +4,21 @@ import AppError from '../../../utils/AppError'
 import { type GeoFeature, parseJsonFile, propertyOf, toGeoDocument } from './geoJson'
 import { checkCornerCount, soundZone } from './soundZone'
 
-const kindOf = (feature: GeoFeature, name: string, otherwise: ZoneKind): ZoneKind => {
+const kindOf = (feature: GeoFeature, name: string): ZoneKind | null => {
   const written = propertyOf(feature, 'zone_kind')
-  const { data: kind } = zoneKindSchema.safeParse(written.toLowerCase() || otherwise)
-  if (!kind) {
+  const { data: kind = null } = zoneKindSchema.safeParse(written.toLowerCase())
+  if (written && !kind) {
     throw new AppError('unknown_zone_kind', { name, written, kinds: zoneKindSchema.options.join(', ') })
   }
   return kind
 }
 
-interface Reading {
-  /** For the areas that name no kind of their own. */
-  kind: ZoneKind
-  capital: Point
-  voice: Voice
-}
-
-export const readZoneFile = async (file: Buffer, { kind, capital, voice }: Reading): Promise<ZoneFile> => {
+export const readZoneFile = async (file: Buffer, capital: Point, voice: Voice): Promise<ZoneFile> => {
   const { features } = toGeoDocument(parseJsonFile(file), capital)
   const drafts = features.flatMap((feature, index) => {
     const polygon = feature.shape
     const name = propertyOf(feature, 'name') || voice.say('zoneFile.unnamed', { number: index + 1 })
-    return polygon.type === 'MultiPolygon' ? [{ kind: kindOf(feature, name, kind), name, polygon }] : []
+    return polygon.type === 'MultiPolygon' ? [{ kind: kindOf(feature, name), name, polygon }] : []
   })
   if (drafts.length === 0) {
     throw new AppError('no_areas')

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { countSchema } from '../../common'
+import { countSchema, languageSchema } from '../../common'
 import type { Api } from '../../endpoint'
 import { reasonedSchema } from '../roles'
 import { fleetCarSchema } from './cars'
@@ -26,7 +26,13 @@ export type CarImport = z.infer<typeof carImportSchema>
 const upload = { method: 'post', uploadBytes: CAR_FILE_LIMITS.bytes, reply: carImportSchema } as const
 
 export const carImportApi = {
-  template: { method: 'get', path: '/office/car-import/template', summary: 'A CSV file to fill in', download: 'text/csv' },
+  template: {
+    method: 'get',
+    path: '/office/car-import/template',
+    summary: 'A CSV file to fill in',
+    query: z.object({ language: languageSchema.default('en') }),
+    download: 'text/csv',
+  },
   preview: { ...upload, path: '/office/car-import/preview', summary: 'What a CSV file of cars would do, and its faults by row' },
   run: { ...upload, path: '/office/car-import', summary: 'Import a CSV file of cars: all of it, or nothing', query: reasonedSchema },
 } as const satisfies Api

@@ -9,6 +9,8 @@ import { reasonedSchema } from '../roles'
 
 export const FULL_RANGE_KM = { min: 50, max: 2000 }
 
+export const fuelPinSchema = z.string().trim().regex(/^\d{4}$/)
+
 /** What staff enter of a car, in the form or in a file. */
 export const carPapersSchema = z.object({
   /** Four to nine letters and digits, with any spaces and hyphens between them. */
@@ -20,7 +22,7 @@ export const carPapersSchema = z.object({
   telematicsId: z.string().trim().regex(/^\w[\w:-]{0,63}$/),
   fullRangeKm: z.int().min(FULL_RANGE_KM.min).max(FULL_RANGE_KM.max),
   /** Left out, the stored one stays; null removes it. */
-  fuelPin: z.string().trim().regex(/^\d{4}$/).nullish(),
+  fuelPin: fuelPinSchema.nullish(),
 })
 export type CarPapers = z.infer<typeof carPapersSchema>
 

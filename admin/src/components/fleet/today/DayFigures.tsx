@@ -1,0 +1,42 @@
+import type { Today } from '@hvilina/types'
+import type { ReactNode } from 'react'
+import StatCards from '@/components/layout/StatCards'
+import { useOffice } from '@/context/OfficeContext'
+import { strings } from '@/lang/fleet/today'
+
+const percent = (part: number, whole: number): number => (whole > 0 ? Math.round(100 * part / whole) : 0)
+
+const trendOf = ({ revenue: { today, weekAgo }, revenueByDay }: Today): string => {
+  const weekday = new Date(revenueByDay.at(-1)?.date ?? 0).getUTCDay()
+  const change = percent(today - weekAgo, weekAgo)
+  return weekAgo > 0 ? `${change < 0 ? '−' : '+'}${Math.abs(change)}% ${strings.ON_LAST[weekday]}` : strings.SINCE_MIDNIGHT
+}
+
+const DayFigures = ({ today }: { today: Today }): ReactNode => {
+  const { format } = useOffice()
+  const { revenue, trips, fleet, debt } = today
+  return (
+    <StatCards
+      stats={[
+        { label: strings.REVENUE, value: format.price(revenue.today), note: trendOf(today) },
+        {
+          label: strings.TRIPS,
+          value: format.number(trips.count),
+          note: trips.count > 0 ? strings.ON_AVERAGE(format.duration(trips.averageMin)) : strings.SINCE_MIDNIGHT,
+        },
+        {
+          label: strings.IN_USE,
+          value: `${percent(fleet.inUse, fleet.total)}%`,
+          note: strings.OF_CARS(format.number(fleet.inUse), fleet.total),
+        },
+        {
+          label: strings.DEBT,
+          value: format.price(debt.amount),
+          note: debt.drivers > 0 ? strings.DEBTORS(debt.drivers) : strings.NO_DEBTORS,
+        },
+      ]}
+    />
+  )
+}
+
+export default DayFigures

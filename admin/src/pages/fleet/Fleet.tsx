@@ -1,0 +1,49 @@
+import { todayApi } from '@hvilina/types'
+import UploadFileOutlined from '@mui/icons-material/UploadFileOutlined'
+import { Button, Tab, Tabs } from '@mui/material'
+import type { ReactNode } from 'react'
+import CarDialog from '@/components/fleet/cars/CarDialog'
+import CarImportDialog from '@/components/fleet/cars/CarImportDialog'
+import FleetList from '@/components/fleet/cars/FleetList'
+import AttentionList from '@/components/fleet/today/AttentionList'
+import FleetMap from '@/components/fleet/today/FleetMap'
+import AddButton from '@/components/forms/AddButton'
+import Loaded from '@/components/layout/Loaded'
+import Page from '@/components/layout/Page'
+import Panel from '@/components/layout/Panel'
+import { LIVE } from '@/config/refresh'
+import { useOffice } from '@/context/OfficeContext'
+import useApi from '@/hooks/useApi'
+import useFilters from '@/hooks/useFilters'
+import { strings } from '@/lang/fleet/cars'
+
+const Fleet = (): ReactNode => {
+  const { can } = useOffice()
+  const [filters, setFilters] = useFilters()
+  const attention = useApi(todayApi.attention, { query: {}, ...LIVE })
+  const view = filters.view === 'map' || filters.view === 'attention' ? filters.view : ''
+
+  return (
+    <Page
+      title={strings.TITLE}
+      actions={can('fleet') && (
+        <>
+          <Button variant="outlined" startIcon={<UploadFileOutlined />} onClick={() => setFilters({ import: 'csv' })}>{strings.IMPORT}</Button>
+          <AddButton dialog={(close) => <CarDialog onClose={close} />}>{strings.ADD}</AddButton>
+        </>
+      )}
+    >
+      <Tabs value={view} onChange={(_, chosen: string) => setFilters({ view: chosen })} aria-label={strings.TITLE} sx={{ mt: -1 }}>
+        <Tab value="" label={strings.LIST} />
+        <Tab value="map" label={strings.MAP} />
+        <Tab value="attention" label={[strings.ATTENTION, attention.data?.total].filter(Boolean).join(' · ')} />
+      </Tabs>
+      {view === '' && <FleetList />}
+      {view === 'map' && <FleetMap sx={{ flex: 1 }} />}
+      {view === 'attention' && <Panel sx={{ py: 0.5 }}><Loaded query={attention}>{(data) => <AttentionList attention={data} />}</Loaded></Panel>}
+      {'import' in filters && can('fleet') && <CarImportDialog onClose={() => setFilters({ import: '' })} />}
+    </Page>
+  )
+}
+
+export default Fleet
