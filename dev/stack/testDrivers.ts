@@ -44,17 +44,20 @@ export const createTestDriver = async (backend: Backend, options: TestDriverOpti
   const id = newId()
   const licence = `TD${phone.slice(-9)}`
   await inTransaction(ctx, async (tx) => {
-    await tx.db.insertInto('users').values({
+    const licenceHash = tx.vault.fingerprint(licence)
+    const { personId } = await tx.db.insertInto('users').values({
       id,
       phone,
       fullName,
       status: 'approved',
       birthDate: '1990-05-17',
       licenceSealed: tx.vault.seal(licence),
-      licenceHash: tx.vault.fingerprint(licence),
+      licenceHash,
       licenceIssued: '2012-03-01',
       createdAt: tx.clock.now(),
-    }).execute()
+      firstApprovedAt: tx.clock.now(),
+    }).returning('personId').executeTakeFirstOrThrow()
+    await tx.db.insertInto('licences').values({ hash: licenceHash, personId }).onConflict((conflict) => conflict.doNothing()).execute()
     await BonusService.credit(tx, { userId: id, amount: bonusBalance, reason: 'welcome', source: newId() })
   })
   if (card !== 'none') {

@@ -4,6 +4,7 @@ import type { Logger } from '@hvilina/backend/utils/logger'
 import newId from '@hvilina/backend/utils/newId'
 import { createBridge, type RunningBridge } from '../bridge'
 import { type Book, openBook } from './book'
+import formRoutes from './form/formRoutes'
 
 export interface LocalProvider extends RunningBridge {
   book: Book
@@ -15,7 +16,7 @@ type Place = Pick<Config, 'databaseUrl' | 'host' | 'publicUrl'>
 export const startProvider = async ({ databaseUrl, host, publicUrl }: Place, log: Logger): Promise<LocalProvider> => {
   const book = await openBook(databaseUrl, log)
   const forms = new Map<string, FormRequest>()
-  const { serve, start } = createBridge()
+  const { app, serve, start } = createBridge()
 
   serve(providerApi.openForm, async ({ body }, req) => {
     const id = newId()
@@ -33,6 +34,7 @@ export const startProvider = async ({ databaseUrl, host, publicUrl }: Place, log
   })
   serve(providerApi.refund, ({ body }) => book.refund(body))
   serve(providerApi.book, ({ query }) => book.readPage(query.cursor))
+  app.use(formRoutes(forms, book))
 
   const server = await start(host)
   return { ...server, book, close: () => server.close().then(book.close) }

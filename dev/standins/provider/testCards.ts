@@ -1,5 +1,6 @@
 /** How a card answers every charge. `lost_reply` captures, and then cuts the connection in place of its first answer. */
-export type CardOutcome = 'ok' | 'declined' | 'lost_reply'
+export const CARD_OUTCOMES = ['ok', 'declined', 'lost_reply'] as const
+export type CardOutcome = typeof CARD_OUTCOMES[number]
 
 /** The only numbers that the local provider takes, so that nobody leaves a real one in it. */
 export const TEST_CARDS: Record<CardOutcome, { brand: string, number: string }> = {

@@ -1,15 +1,23 @@
 import type { Card } from '@hvilina/types'
 import * as userModel from '../../models/accounts/userModel'
 import * as cardModel from '../../models/billing/cardModel'
+import type { RateLimit } from '../../models/rateLimits'
+import * as rentalModel from '../../models/rentals/rentalModel'
 import type { FormRequest } from '../../ports'
 import AppError, { orNotFound } from '../../utils/AppError'
 import newId from '../../utils/newId'
 import { type Context, inTransaction, type Tx } from '../context'
+import * as ChargeService from './ChargeService'
 import * as DebtService from './DebtService'
 import { orUnavailable } from './outsideCalls'
 
-export const openForm = (ctx: Context, request: FormRequest): Promise<string> =>
-  orUnavailable(ctx, 'payments_down', ctx.payments.openForm(request))
+/** More than a driver ever needs, and too few to try out stolen cards with. */
+const FORMS: RateLimit = { name: 'card-form', count: 30, perSeconds: 3600 }
+
+export const openForm = async (ctx: Context, request: FormRequest): Promise<string> => {
+  await ctx.limiter.spend(FORMS, request.customer)
+  return orUnavailable(ctx, 'payments_down', ctx.payments.openForm(request))
+}
 
 const lockCards = async (tx: Tx, userId: string): Promise<Card[]> => {
   orNotFound(await userModel.lock(tx.db, userId))
@@ -31,7 +39,7 @@ export const link = async (ctx: Context, userId: string, token: string): Promise
     tokenHash: tx.vault.fingerprint(token),
     isDefault: (await lockCards(tx, userId)).length === 0,
   }))
-  await DebtService.payNow(ctx, userId)
+  await DebtService.collectAll(ctx, userId)
   return card
 }
 
@@ -48,3 +56,21 @@ export const forgetTokens = async (tx: Tx, which: { userId: string, id?: string 
       .catch((error: unknown) => log.warn('The payment provider was not told of a deleted card', { error })))
   }
 }
+
+/** Deleting the default promotes the newest of the other cards. */
+export const remove = (ctx: Context, userId: string, id: string): Promise<Card[]> => inTransaction(ctx, async (tx) => {
+  const cards = await lockCards(tx, userId)
+  const { isDefault } = orNotFound(cards.find((card) => card.id === id))
+  if (await rentalModel.findActiveId(tx.db, userId)) {
+    throw new AppError('rental_active')
+  }
+  await DebtService.refuseWhileInDebt(tx, userId)
+  await ChargeService.refuseWhilePending(tx, { cardId: id })
+
+  await forgetTokens(tx, { userId, id })
+  const heir = cards.findLast((card) => card.id !== id)
+  if (isDefault && heir) {
+    await cardModel.makeDefault(tx.db, heir)
+  }
+  return cardModel.list(tx.db, userId)
+})

@@ -2,10 +2,14 @@ import * as userModel from '../../models/accounts/userModel'
 import * as attemptModel from '../../models/billing/attemptModel'
 import * as chargeModel from '../../models/billing/chargeModel'
 import * as standingModel from '../../models/billing/standingModel'
+import type { RateLimit } from '../../models/rateLimits'
 import AppError, { orNotFound } from '../../utils/AppError'
 import { type Context, inTransaction, type Tx } from '../context'
 import * as ChargeService from './ChargeService'
 import { sweep, SWEEP_SIZE } from './outsideCalls'
+
+/** Banks hold a stream of declines against the merchant. */
+const PAY_NOW: RateLimit = { name: 'pay-now', count: 20, perSeconds: 600 }
 
 /** Begins another round of the cards, unless one is under way. */
 const startRound = async (tx: Tx, { id, round }: chargeModel.DriverCharge): Promise<void> => {
@@ -15,7 +19,7 @@ const startRound = async (tx: Tx, { id, round }: chargeModel.DriverCharge): Prom
 }
 
 /** Tries the driver's cards for all that they owe, and resolves once the provider has answered or failed to. */
-export const payNow = async (ctx: Context, userId: string): Promise<void> => {
+export const collectAll = async (ctx: Context, userId: string): Promise<void> => {
   const charges = await inTransaction(ctx, async (tx) => {
     await userModel.lock(tx.db, userId)
     const unpaid = await chargeModel.listUnpaid(tx.db, userId)
@@ -25,6 +29,11 @@ export const payNow = async (ctx: Context, userId: string): Promise<void> => {
     return unpaid
   })
   await Promise.all(charges.map(({ id }) => ChargeService.collect(ctx, id)))
+}
+
+export const payNow = async (ctx: Context, userId: string): Promise<void> => {
+  await ctx.limiter.spend(PAY_NOW, userId)
+  await collectAll(ctx, userId)
 }
 
 const retry = async (ctx: Context, chargeId: string): Promise<boolean> => {
