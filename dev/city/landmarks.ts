@@ -1,3 +1,4 @@
+import { isWithin } from '@hvilina/rules'
 import type { Point } from '@hvilina/types'
 
 /** Places that are the same on the sketch and on a real map of Minsk. */
@@ -13,3 +14,6 @@ export const LANDMARKS = {
   /** Past the border, on the road to Vilnius. */
   lithuania: { lat: 54.5800, lng: 25.5500 },
 } as const satisfies Record<string, Point>
+
+/** The cars here are left alone, so that a newcomer finds one close by. */
+export const isNearTestDriver = (point: Point): boolean => isWithin(1500, LANDMARKS.upperTown, point)

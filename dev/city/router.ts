@@ -17,12 +17,17 @@ type Roads = Graph<Point, { kmh: number, cost: number }>
 
 const LANE_KMH = 20
 const ROAD_KMH: Partial<Record<string, number>> = { trunk: 70, primary: 42, secondary: 34, tertiary: 28 }
+/** What the search expects of the rest of the way. Below the ring road's speed, it finds a good route quickly rather than the best. */
+const USUAL_KMH = 40
 const CROSS_COUNTRY_KMH = 90
 /** A straight stretch longer than this is a country road that the data lacks; a shorter one is a car park. */
 const CROSS_COUNTRY_M = 1000
 
 /** Good enough to compare distances within a city, and far quicker than the great circle. */
-const roughDistance = (a: Point, b: Point): number => Math.hypot(a.lat - b.lat, (a.lng - b.lng) * Math.cos(a.lat * Math.PI / 180))
+const roughDistanceFrom = (from: Point): (to: Point) => number => {
+  const narrowing = Math.cos(from.lat * Math.PI / 180)
+  return (to) => Math.sqrt((to.lat - from.lat) ** 2 + ((to.lng - from.lng) * narrowing) ** 2)
+}
 
 const isThroughRoad = ({ properties }: Feature): boolean => properties?.class !== 'service'
 
@@ -32,7 +37,7 @@ const graphOf = ({ features }: City['roads']): Roads => {
     const kmh = ROAD_KMH[properties?.class] ?? LANE_KMH
     for (const line of geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates) {
       line.map((position) => graph.addNode(String(position), toPoint(position))).reduce((from, to) => {
-        const link = { kmh, cost: roughDistance(from.data, to.data) / kmh }
+        const link = { kmh, cost: roughDistanceFrom(from.data)(to.data) / kmh }
         graph.addLink(from.id, to.id, link)
         if (!properties?.oneway) {
           graph.addLink(to.id, from.id, link)
@@ -50,12 +55,14 @@ export const createRouter = (roads: City['roads']): Router => {
   graph.forEachNode((node) => {
     junctions.push(node)
   })
-  const nearest = (point: Point): Node<Point> =>
-    junctions.reduce((best, node) => (roughDistance(point, node.data) < roughDistance(point, best.data) ? node : best))
+  const nearest = (point: Point): Node<Point> => {
+    const distanceTo = roughDistanceFrom(point)
+    return junctions.reduce((best, node) => (distanceTo(node.data) < distanceTo(best.data) ? node : best))
+  }
   const finder = aStar(graph, {
     oriented: true,
     distance: (_from, _to, link) => link.data.cost,
-    heuristic: (from, to) => roughDistance(from.data, to.data) / CROSS_COUNTRY_KMH,
+    heuristic: (from, to) => roughDistanceFrom(from.data)(to.data) / USUAL_KMH,
   })
 
   return (from, to) => {

@@ -1,18 +1,18 @@
 import { parsePhone } from '@hvilina/format'
 import { SECOND_MS } from '@hvilina/rules'
 import type { ReplyOf } from '@hvilina/types'
-import { TEST_OPERATOR_PASSWORD, TEST_OPERATORS, testOperatorCode } from '../seed/operators'
 import type { DevClock } from '../standins/clock'
 import { storeClock } from '../stack/storedClock'
-import { TEST_DRIVERS } from '../testLogins'
+import { SIMULATED_PHONE_PREFIX, TEST_DRIVERS, TEST_OPERATOR_PASSWORD, TEST_OPERATORS, testOperatorCode } from '../testLogins'
 import { consoleApi } from './consoleApi'
 import { route } from './route'
 
 const readingOf = (clock: DevClock): ReplyOf<typeof consoleApi.clock> => ({ now: clock.now().toISOString(), frozen: clock.isFrozen() })
 
 export default [
-  route(consoleApi.sms, ({ backend: { sms, ctx } }, { query: { phone } }) =>
-    sms.read(phone && (parsePhone(phone, ctx.config.country.region) ?? phone))),
+  route(consoleApi.sms, ({ backend: { sms, ctx } }, { query: { phone } }) => (phone
+    ? sms.read(parsePhone(phone, ctx.config.country.region) ?? phone)
+    : sms.read().filter((text) => !text.phone.startsWith(SIMULATED_PHONE_PREFIX)))),
   route(consoleApi.clock, ({ backend }) => readingOf(backend.clock)),
   route(consoleApi.setClock, async ({ backend, fleet, settle }, { body }) => {
     const { clock } = backend

@@ -10,7 +10,7 @@ const PRICES: Record<CarClass, Prices> = {
   premium: { driveRate: 75, parkRate: 25, extInsuranceRate: 12, dailyPrice: 19_900, passPrice: 12_400 },
 }
 
-export const TARIFFS: Tariff[] = CAR_CLASSES.flatMap((carClass) => TARIFF_KINDS.map((kind) => {
+export const tariffOf = (carClass: CarClass, kind: Tariff['kind']): Tariff => {
   const { dailyPrice, passPrice, ...rates } = PRICES[carClass]
   return {
     id: `${carClass}-${kind}`,
@@ -21,7 +21,9 @@ export const TARIFFS: Tariff[] = CAR_CLASSES.flatMap((carClass) => TARIFF_KINDS.
     dailyPrice: kind === 'daily' ? dailyPrice : null,
     ...(kind === 'pass' ? { passPrice, passMinutes: 200, passDays: 30 } : { passPrice: null, passMinutes: null, passDays: null }),
   }
-}))
+}
+
+export const TARIFFS: Tariff[] = CAR_CLASSES.flatMap((carClass) => TARIFF_KINDS.map((kind) => tariffOf(carClass, kind)))
 
 export const PLACES: Place[] = [
   { id: 'airport', ...LANDMARKS.airport, names: { en: 'National Airport', ru: 'Национальный аэропорт', be: 'Нацыянальны аэрапорт' } },

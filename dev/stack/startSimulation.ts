@@ -17,7 +17,7 @@ export interface SimulationOptions {
   dataFolder: string
   city: City
   /** Runs before the cars start. */
-  seed: (backend: DevBackend) => Promise<unknown>
+  seed: (backend: DevBackend, route: Router) => Promise<unknown>
 }
 
 export interface Simulation {
@@ -40,7 +40,8 @@ export const startSimulation = async ({ config, dataFolder, city, seed }: Simula
   })
   const { ctx, clock } = backend
   await restoreClock(backend)
-  await seed(backend)
+  const route = createRouter(city.roads)
+  await seed(backend, route)
   await backend.settle()
 
   const fleet = await startFleet(backend.brokerUrl, () => clock.now().getTime())
@@ -55,7 +56,7 @@ export const startSimulation = async ({ config, dataFolder, city, seed }: Simula
     backend,
     city,
     fleet,
-    route: createRouter(city.roads),
+    route,
     settle,
     close: async () => {
       clearInterval(enlisting)

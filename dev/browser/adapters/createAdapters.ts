@@ -1,5 +1,6 @@
 import type { Adapters } from '@/ports'
 import localPurchases from '../../app/localPurchases'
+import pollingPush from '../../app/pollingPush'
 import useHandset from '../useHandset'
 import camera from './camera'
 import CardForm from './CardForm'
@@ -18,6 +19,7 @@ const createAdapters = (apiUrl: string): Adapters => ({
   position,
   camera,
   notifications,
+  push: pollingPush,
   purchases: localPurchases,
   tokenStore: {
     read: async () => useHandset.getState().token,

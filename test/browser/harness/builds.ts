@@ -12,6 +12,9 @@ import { newDatabaseUrl } from '../../support/testDatabase'
 /** Where the exported app looks for the console, on its own origin: one export then serves every worker. */
 export const CONSOLE_PATH = '/console'
 
+export const APP_FOLDER = path.join(ROOT, '.cache/app')
+export const OFFICE_FOLDER = path.join(ROOT, '.cache/office')
+
 const fingerprintOf = (folders: string[]): string => {
   const patterns = ['package-lock.json', 'packages', ...folders]
   const files = globSync(patterns, { cwd: ROOT, ignore: ['**/{node_modules,__tests__,dist}/**', '**/*.tsbuildinfo'] }).sort()
@@ -25,29 +28,27 @@ const inTurn = async (name: string, work: () => Promise<void>): Promise<void> =>
   await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]).then(work).finally(() => client.end())
 }
 
-/** Resolves to the folder of a build, which is made again only if its sources have changed. */
-const build = async (name: string, sources: string[], runInto: (folder: string) => ToolRun): Promise<string> => {
-  const folder = path.join(ROOT, '.cache', name)
+/** A build is made again only if its sources have changed. */
+const build = async (folder: string, sources: string[], run: ToolRun): Promise<void> => {
   const stamp = path.join(folder, fingerprintOf(sources))
   await inTurn(folder, async () => {
     if (!existsSync(stamp)) {
-      const child = runTool(runInto(folder), ['ignore', 'pipe', 'pipe'])
+      const child = runTool(run, ['ignore', 'pipe', 'pipe'])
       const [[code], ...output] = await Promise.all([once(child, 'exit'), text(child.stdout!), text(child.stderr!)])
       if (code !== 0) {
-        throw new Error(`The ${name} did not build:\n${output.join('\n')}`)
+        throw new Error(`${run.folder} did not build:\n${output.join('\n')}`)
       }
       writeFileSync(stamp, '')
     }
   })
-  return folder
 }
 
-export const buildApp = (): Promise<string> => build('app', ['mobile', 'dev'], (folder) => ({
+export const buildApp = (): Promise<void> => build(APP_FOLDER, ['mobile', 'dev'], {
   tool: 'expo',
   folder: 'dev/browser',
-  args: ['export', '--platform', 'web', '--no-minify', '--output-dir', folder],
+  args: ['export', '--platform', 'web', '--no-minify', '--output-dir', APP_FOLDER],
   env: { EXPO_PUBLIC_CONSOLE_URL: CONSOLE_PATH },
-}))
+})
 
-export const buildOffice = (): Promise<string> =>
-  build('office', ['admin'], (folder) => ({ tool: 'vite', folder: 'admin', args: ['build', '--emptyOutDir', '--outDir', folder] }))
+export const buildOffice = (): Promise<void> =>
+  build(OFFICE_FOLDER, ['admin'], { tool: 'vite', folder: 'admin', args: ['build', '--emptyOutDir', '--outDir', OFFICE_FOLDER] })

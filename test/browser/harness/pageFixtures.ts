@@ -5,8 +5,7 @@ import { createTestOperator } from '@hvilina/dev/seed/operators'
 import { type Language, OFFICE_BASE, OFFICE_COOKIE, type Role } from '@hvilina/types'
 import { type BrowserContextOptions, expect, type Page } from '@playwright/test'
 import express from 'express'
-import { preview } from 'vite'
-import { buildApp, buildOffice, CONSOLE_PATH } from './builds'
+import { APP_FOLDER, buildApp, buildOffice, CONSOLE_PATH } from './builds'
 import { test as base } from './stackFixtures'
 
 const BUILD_MS = 900_000
@@ -39,23 +38,17 @@ export const setHandset = (page: Page, change: Partial<Handset>): Promise<void> 
 
 export const test = base.extend<PageFixtures, { appUrl: string, officeUrl: string }>({
   appUrl: [async ({ stack }, use) => {
-    const root = await buildApp()
+    await buildApp()
     const server = createServer(express()
       .use(CONSOLE_PATH, (req, res) => res.redirect(308, stack.consoleUrl + req.url))
-      .use(express.static(root), (_req, res) => res.sendFile('index.html', { root })))
+      .use(express.static(APP_FOLDER), (_req, res) => res.sendFile('index.html', { root: APP_FOLDER })))
     await use(`http://127.0.0.1:${await listen(server, '127.0.0.1', 0)}`)
     server.close().closeAllConnections()
   }, { scope: 'worker', timeout: BUILD_MS }],
 
   officeUrl: [async ({ stack }, use) => {
-    const server = await preview({
-      configFile: false,
-      base: OFFICE_BASE,
-      build: { outDir: await buildOffice() },
-      preview: { host: '127.0.0.1', port: 0, proxy: { [`^(?!${OFFICE_BASE})`]: { target: stack.backend.url } } },
-    })
-    await use(server.resolvedUrls!.local[0])
-    await server.close()
+    await buildOffice()
+    await use(stack.backend.url + OFFICE_BASE)
   }, { scope: 'worker', timeout: BUILD_MS }],
 
   newPage: async ({ browser }, use) => {

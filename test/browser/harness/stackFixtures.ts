@@ -10,6 +10,7 @@ import { dropDatabase } from '@hvilina/dev/standins/database'
 import { type Car, type CarClass, fleetApi, type InputOf, type Rental, type User } from '@hvilina/types'
 import { test as base } from '@playwright/test'
 import { newDatabaseUrl } from '../../support/testDatabase'
+import { OFFICE_FOLDER } from './builds'
 
 export interface Driver extends Rider, Pick<User, 'id' | 'phone'> {
   token: string
@@ -42,7 +43,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   stack: [async ({ seed }, use) => {
     const settings = { DATABASE_URL: newDatabaseUrl(), PORT: 0, DEV_CONSOLE_PORT: 0, DEV_SEED: seed }
     const dataFolder = await mkdtemp(path.join(tmpdir(), 'hvilina-'))
-    await startStack(settings, { dataFolder })
+    await startStack(settings, { dataFolder, officeFolder: OFFICE_FOLDER })
       .then((stack) => use(stack).then(stack.close))
       .finally(() => Promise.all([dropDatabase(settings.DATABASE_URL), rm(dataFolder, { recursive: true })]))
   }, { scope: 'worker', timeout: 180_000 }],
