@@ -1,6 +1,6 @@
 import { fixedColours, palettes, type Scheme } from '@hvilina/theme'
 import { DefaultTheme, type Theme } from '@react-navigation/native'
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import { configureFonts, type ProviderProps } from 'react-native-paper'
 
 export const FONTS = { medium: 'Manrope_500Medium', bold: 'Manrope_700Bold', extraBold: 'Manrope_800ExtraBold' } as const
 
@@ -26,14 +26,13 @@ export const GUTTER = 20
 /** The shadow of whatever floats over the map. */
 export const FLOATING = { boxShadow: `0 2px 12px ${fixedColours.shadow}` } as const
 
-export const paperThemeOf = (scheme: Scheme): MD3Theme => {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme
+/** It does not start from Paper's ready themes, since importing one bundles every component that Paper has. */
+export const paperThemeOf = (scheme: Scheme): ProviderProps['theme'] => {
   const { brand, onBrand, page, surface, text, muted, line, outline, danger } = palettes[scheme]
   return {
-    ...base,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: FONTS.medium } }),
     colors: {
-      ...base.colors,
       primary: brand,
       onPrimary: onBrand,
       background: page,
