@@ -3,6 +3,7 @@ import Constants from 'expo-constants'
 import App from '@/App'
 import deviceAdapters from '@/device'
 import type { Adapters } from '@/ports'
+import localPurchases from '../app/localPurchases'
 
 const [devHost = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? []
 
@@ -10,6 +11,7 @@ const [devHost = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? []
 const adapters: Adapters = {
   ...deviceAdapters,
   apiUrl: deviceAdapters.apiUrl.replace('localhost', devHost),
+  purchases: localPurchases,
 }
 
 registerRootComponent(() => <App adapters={adapters} />)

@@ -148,7 +148,7 @@ describe('the map', () => {
 })
 
 test('a tap on a banner gives its notice back, also when it launched the app', async () => {
-  const notice = { id: '7', kind: 'approved', title: 'Approved', body: 'Drive.', rentalId: null, carId: null, createdAt: '2027-01-09T10:00:00Z' }
+  const notice = { id: '7', kind: 'approved', title: 'Approved', body: 'Drive.', rentalId: null, carId: null, read: false, createdAt: '2027-01-09T10:00:00Z' }
   await notifications.show(notice)
   const [request] = Notifications.scheduleNotificationAsync.mock.calls[0]
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } })

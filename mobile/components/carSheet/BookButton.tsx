@@ -8,7 +8,6 @@ import type { FixOffer } from '@/hooks/map/useFixOffer'
 import usePassMinutes from '@/hooks/map/usePassMinutes'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import { nextStepOf } from '@/hooks/navigation/useGoOn'
-import useCurrentRental from '@/hooks/useCurrentRental'
 import useMe from '@/hooks/useMe'
 import useT from '@/hooks/useT'
 import { changeOrder, useOrder } from '@/stores/orderStore'
@@ -29,7 +28,6 @@ const useAction = ({ car, tariff, fix, booking, offline }: BookButtonProps): But
   const { navigate } = useAppNavigation()
   const signedIn = useSignedIn()
   const me = useMe()
-  const { data: rental } = useCurrentRental()
   const { insured } = useOrder()
   const passMinutes = usePassMinutes(car.class)
   const onFix = tariff.kind === 'fix'
@@ -40,7 +38,7 @@ const useAction = ({ car, tariff, fix, booking, offline }: BookButtonProps): But
     onPress: () => booking.mutate({ carId: car.id, tariffId: tariff.id, extInsurance: insured, quoteId: onFix ? fix.quote?.id : null }),
   }
   // Where the user's record did not load, the server alone judges.
-  const obstacle = signedIn && !me.data ? null : bookingObstacle({ driver: me.data ?? null, hasActiveRental: !!rental, carIsFree: true })
+  const obstacle = signedIn && !me.data ? null : bookingObstacle({ driver: me.data ?? null, hasActiveRental: false, carIsFree: true })
   const step = obstacle && nextStepOf(me.data)
 
   if (booking.isPending) {
@@ -52,8 +50,8 @@ const useAction = ({ car, tariff, fix, booking, offline }: BookButtonProps): But
   if (step) {
     return { ...book, onPress: () => navigate(step) }
   }
-  if (obstacle === 'debt_open' || obstacle === 'rental_active') {
-    return { ...book, reason: t(`car.cannotBook.${obstacle}`) }
+  if (obstacle === 'debt_open') {
+    return { ...book, reason: t('car.cannotBook.debt_open') }
   }
   if (tariff.kind === 'pass' && passMinutes === 0) {
     return { label: t('car.getPass'), onPress: () => navigate('Tariffs', { carClass: car.class }) }

@@ -1,6 +1,7 @@
 import type { Car, Tariff } from '@hvilina/types'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import DebtBanner from '@/components/billing/DebtBanner'
 import CarHeading from '@/components/car/CarHeading'
 import InsuranceRow from '@/components/car/InsuranceRow'
 import Banner from '@/components/ui/Banner'
@@ -34,6 +35,7 @@ const OfferPage = ({ car, tariffs, fix, booking, offline }: OfferPageProps): Rea
   return (
     <SheetPage footer={<BookButton car={car} tariff={tariff} fix={fix} booking={booking} offline={offline} />}>
       <CarHeading car={car} />
+      <DebtBanner />
       <CarFacts car={car} />
       <TariffTiles tariffs={tariffs} chosen={tariff} fix={fix.price} />
       <View>

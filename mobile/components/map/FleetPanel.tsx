@@ -7,7 +7,6 @@ import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import { GUTTER, TOUCH } from '@/config/theme'
 import type { Fleet } from '@/hooks/map/useFleet'
-import useCurrentRental from '@/hooks/useCurrentRental'
 import useSettings from '@/hooks/useSettings'
 import useT from '@/hooks/useT'
 import { coverMap } from '@/stores/mapStore'
@@ -16,7 +15,6 @@ import { nearestFirst } from '@/utils/nearby'
 import CarRow from './CarRow'
 import NoCars from './NoCars'
 import RadarButton from './RadarButton'
-import RentalRow from './RentalRow'
 
 interface FleetPanelProps {
   fleet: Fleet
@@ -30,9 +28,7 @@ const FleetPanel = ({ fleet, listed, onToggle }: FleetPanelProps): ReactElement 
   const t = useT()
   const { centre } = useSettings().country
   const origin = usePosition() ?? centre
-  const { data: rental } = useCurrentRental()
   const cars = useMemo(() => nearestFirst(fleet.data ?? [], origin), [fleet.data, origin])
-  const running = rental ? <RentalRow rental={rental} /> : null
   const nearest = cars[0] ? <CarRow car={cars[0]} greyed={fleet.greyed} nearest /> : <NoCars fleet={fleet} />
 
   return (
@@ -50,13 +46,12 @@ const FleetPanel = ({ fleet, listed, onToggle }: FleetPanelProps): ReactElement 
             <FlatList
               data={cars}
               renderItem={({ item, index }) => <CarRow car={item} greyed={fleet.greyed} nearest={index === 0} />}
-              ListHeaderComponent={running}
               ListEmptyComponent={nearest}
               windowSize={5}
               contentContainerStyle={styles.rows}
             />
           )
-        : <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.rows}>{running ?? nearest}</ScrollView>}
+        : <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.rows}>{nearest}</ScrollView>}
     </Panel>
   )
 }

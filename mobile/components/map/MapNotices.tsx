@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import DebtBanner from '@/components/billing/DebtBanner'
 import Banner from '@/components/ui/Banner'
 import useAdapters from '@/hooks/useAdapters'
 import useT from '@/hooks/useT'
@@ -11,6 +12,7 @@ const MapNotices = (): ReactElement => {
   const denied = usePositionDenied()
   return (
     <View style={styles.notices}>
+      <DebtBanner />
       {denied && (
         <Banner
           tone="warning"

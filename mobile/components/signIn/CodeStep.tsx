@@ -22,10 +22,11 @@ const CODE_LENGTH = 6
 const CodeStep = ({ phone, onBack }: { phone: string, onBack: () => void }): ReactElement => {
   const t = useT()
   const goOn = useGoOn()
-  const { tokenStore } = useAdapters()
+  const { tokenStore, deviceName } = useAdapters()
   const [code, setCode] = useState('')
   const verify = useMutation({
-    mutationFn: async (digits: string) => beginSession(tokenStore, await call(accountApi.verifyCode, { body: { phone, code: digits } })),
+    mutationFn: async (digits: string) =>
+      beginSession(tokenStore, await call(accountApi.verifyCode, { body: { phone, code: digits, deviceName } })),
     onSuccess: goOn,
   })
   const resend = useMutation({

@@ -31,7 +31,6 @@ const car: Translation<typeof en> = {
   cannotBook: {
     offline: 'Для броні патрэбна сувязь.',
     debt_open: 'Пагасіце доўг, каб зноў браніраваць.',
-    rental_active: 'Спачатку скончыце бягучую арэнду.',
   },
   taken: { title: 'Машына ўжо занятая', text: 'Нехта паспеў крыху раней. З вас нічога не спісана.', other: 'Найбліжэйшая вольная' },
   destination: {

@@ -18,8 +18,6 @@ const map: Translation<typeof en> = {
   locate: 'Паказаць, дзе я',
   bonuses: 'Бонусы: %{balance}',
   noLocation: 'У Hvilina няма доступу да геапазіцыі. Ён патрэбны, каб знайсці найбліжэйшую машыну і адчыніць яе.',
-  backToBooking: 'Вярнуцца да броні',
-  backToTrip: 'Вярнуцца да паездкі',
   fuel: { chip: 'Паліва', chosen: 'Бак ад %{pct}%', title: 'Паліва ў баку', any: 'Любы ўзровень', atLeast: 'Не менш за %{pct}%' },
   radar: {
     title: 'Радар',

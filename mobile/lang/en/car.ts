@@ -28,7 +28,6 @@ const car = {
   cannotBook: {
     offline: 'Booking needs a connection.',
     debt_open: 'Pay what you owe to book again.',
-    rental_active: 'Finish your current rental first.',
   },
   taken: { title: 'Car already taken', text: 'Someone was a moment quicker. You have not been charged.', other: 'The nearest free car' },
   destination: {

@@ -15,8 +15,6 @@ const map = {
   locate: 'Show where I am',
   bonuses: 'Bonuses: %{balance}',
   noLocation: 'Location is off for Hvilina. Allow it to see the nearest cars and to unlock one.',
-  backToBooking: 'Back to your booking',
-  backToTrip: 'Back to your trip',
   fuel: { chip: 'Fuel', chosen: 'Fuel %{pct}%+', title: 'Fuel in the tank', any: 'Any level', atLeast: '%{pct}% or more' },
   radar: {
     title: 'Radar',

@@ -31,7 +31,6 @@ const car: Translation<typeof en> = {
   cannotBook: {
     offline: 'Для брони нужна связь.',
     debt_open: 'Погасите долг, чтобы снова бронировать.',
-    rental_active: 'Сначала завершите текущую аренду.',
   },
   taken: { title: 'Машина уже занята', text: 'Кто-то успел чуть раньше. С вас ничего не списано.', other: 'Ближайшая свободная' },
   destination: {

@@ -18,8 +18,6 @@ const map: Translation<typeof en> = {
   locate: 'Показать, где я',
   bonuses: 'Бонусы: %{balance}',
   noLocation: 'У Hvilina нет доступа к геопозиции. Он нужен, чтобы найти ближайшую машину и открыть её.',
-  backToBooking: 'Вернуться к брони',
-  backToTrip: 'Вернуться к поездке',
   fuel: { chip: 'Топливо', chosen: 'Бак от %{pct}%', title: 'Топливо в баке', any: 'Любой уровень', atLeast: 'Не меньше %{pct}%' },
   radar: {
     title: 'Радар',
