@@ -126,7 +126,8 @@ describe('the map', () => {
     showMap({ zones })
     const shapes = screen.UNSAFE_getAllByType(Polygon).map(({ props }) => props)
     expect(new Set(shapes.map(({ fillColor }) => fillColor)).size).toBe(2)
-    expect(shapes.map(({ coordinates, holes }) => [coordinates[1], holes.length])).toEqual(Array(2).fill([{ latitude: 53, longitude: 28 }, 1]))
+    expect(shapes.map(({ coordinates, holes }) => [coordinates[1], holes.length]))
+      .toEqual(Array(2).fill([{ latitude: 53, longitude: 28 }, 1]))
   })
 
   test('aims once it is ready, and takes no press on a marker for a dropped pin', () => {

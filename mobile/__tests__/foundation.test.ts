@@ -7,10 +7,10 @@ import { call, send, setAddress, setSession } from '@/services/apiClient'
 import { indexCars, markersIn } from '@/utils/clusters'
 import { estimate } from '@/utils/estimate'
 import { carsOf, TARIFFS } from './support/catalogue'
-import { answer, DROP, useScriptedServer } from './support/scriptedServer'
+import { answer, DROP, scriptedServer } from './support/scriptedServer'
 
 describe('the API client', () => {
-  const server = useScriptedServer()
+  const server = scriptedServer()
   const onRefused = jest.fn()
 
   beforeEach(() => {

@@ -11,12 +11,12 @@ import deviceAdapters from '@/device'
 import { carsQuery } from '@/services/FleetService'
 import { queryClient } from '@/services/queries'
 import { carsOf, TARIFFS } from './support/catalogue'
-import { answer, DROP, useScriptedServer } from './support/scriptedServer'
+import { answer, DROP, scriptedServer } from './support/scriptedServer'
 
 jest.mock('expo-location')
 jest.mock('expo-secure-store')
 
-const server = useScriptedServer()
+const server = scriptedServer()
 
 let version = 0
 const serveCars = (cars) => {

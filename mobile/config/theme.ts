@@ -24,7 +24,7 @@ export const TOUCH = 48
 export const GUTTER = 20
 
 /** The shadow of whatever floats over the map. */
-export const FLOATING = { boxShadow: `0 2px 12px ${fixedColours.shadow}` } as const
+export const FLOATING = { boxShadow: `0 0 0 1px ${fixedColours.rim}, 0 2px 12px ${fixedColours.shadow}` } as const
 
 /** It does not start from Paper's ready themes, since importing one bundles every component that Paper has. */
 export const paperThemeOf = (scheme: Scheme): ProviderProps['theme'] => {

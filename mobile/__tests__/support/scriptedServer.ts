@@ -6,7 +6,7 @@ export const DROP = (req) => req.socket.destroy()
 export const answer = (body, status = 200) => (req, res) => res.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body))
 
 /** A server on loopback that answers `routes['GET /path']`, and lists the requests that it saw. */
-export const useScriptedServer = () => {
+export const scriptedServer = () => {
   const script = { url: '', routes: {}, seen: [], count: (route) => script.seen.filter((seen) => seen === route).length }
   const server = createServer((req, res) => {
     const route = `${req.method} ${req.url}`

@@ -1,6 +1,6 @@
 import type { Car, Tariff } from '@hvilina/types'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import DebtBanner from '@/components/billing/DebtBanner'
 import CarHeading from '@/components/car/CarHeading'
 import InsuranceRow from '@/components/car/InsuranceRow'
@@ -8,6 +8,7 @@ import Banner from '@/components/ui/Banner'
 import ListRow from '@/components/ui/ListRow'
 import type { Booking } from '@/hooks/map/useBook'
 import type { FixOffer } from '@/hooks/map/useFixOffer'
+import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
 import { changeOrder, useOrder } from '@/stores/orderStore'
 import BookButton from './BookButton'
@@ -27,6 +28,7 @@ interface OfferPageProps {
 
 const OfferPage = ({ car, tariffs, fix, booking, offline }: OfferPageProps): ReactElement => {
   const t = useT()
+  const format = useFormat()
   const { kind, insured } = useOrder()
   const tariff = tariffs.find((candidate) => candidate.kind === kind) ?? tariffs[0]
   if (!tariff) {
@@ -38,14 +40,19 @@ const OfferPage = ({ car, tariffs, fix, booking, offline }: OfferPageProps): Rea
       <DebtBanner />
       <CarFacts car={car} />
       <TariffTiles tariffs={tariffs} chosen={tariff} fix={fix.price} />
-      <View>
+      <TariffTerms tariff={tariff} fix={fix} />
+      <View style={styles.rows}>
         {tariff.kind === 'fix' && <DestinationRow />}
         <ListRow icon="scale-balance" title={t('car.compare.title')} onPress={() => changeOrder({ comparing: true })} />
         <InsuranceRow rate={tariff.extInsuranceRate} value={insured} onChange={(value) => changeOrder({ insured: value })} />
       </View>
-      <TariffTerms tariff={tariff} fix={fix} />
+      <Text variant="caption">{t('car.terms.included')} {t('car.terms.waiting', { rate: format.money(tariff.parkRate) })}</Text>
     </SheetPage>
   )
 }
+
+const styles = StyleSheet.create({
+  rows: { marginVertical: -6 },
+})
 
 export default OfferPage

@@ -1,6 +1,6 @@
 import { fixAllowanceMin, LIMITS } from '@hvilina/rules'
 import type { Tariff } from '@hvilina/types'
-import type { ReactElement } from 'react'
+import type { ReactNode } from 'react'
 import Text from '@/components/ui/Text'
 import type { FixOffer } from '@/hooks/map/useFixOffer'
 import usePassMinutes from '@/hooks/map/usePassMinutes'
@@ -40,16 +40,9 @@ const useCaveats = ({ tariff, fix: { price, quote } }: TariffTermsProps): string
   ]
 }
 
-const TariffTerms = (props: TariffTermsProps): ReactElement => {
-  const t = useT()
-  const format = useFormat()
+const TariffTerms = (props: TariffTermsProps): ReactNode => {
   const caveats = useCaveats(props)
-  return (
-    <>
-      {caveats.length > 0 && <Text variant="caption" tone="text">{caveats.join(' ')}</Text>}
-      <Text variant="caption">{t('car.terms.included')} {t('car.terms.waiting', { rate: format.money(props.tariff.parkRate) })}</Text>
-    </>
-  )
+  return caveats.length > 0 && <Text variant="caption" tone="text" aria-live="polite">{caveats.join(' ')}</Text>
 }
 
 export default TariffTerms

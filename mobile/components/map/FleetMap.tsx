@@ -1,5 +1,5 @@
 import type { Car } from '@hvilina/types'
-import { memo, type ReactElement, useMemo, useState } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { useMapBarHeight } from '@/components/layout/MapBar'
 import useMapCamera from '@/hooks/map/useMapCamera'
 import usePickDestination from '@/hooks/map/usePickDestination'
@@ -62,4 +62,4 @@ const FleetMap = ({ cars, greyed, chosen }: FleetMapProps): ReactElement => {
   )
 }
 
-export default memo(FleetMap)
+export default FleetMap

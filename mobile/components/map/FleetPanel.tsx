@@ -38,8 +38,9 @@ const FleetPanel = ({ fleet, listed, onToggle }: FleetPanelProps): ReactElement 
           <Text variant="heading" role="heading">{fleet.data ? t('map.carsFree', { count: cars.length }) : t('map.cars')}</Text>
           {fleet.offline && <Badge tone="warning" icon="cloud-off-outline" label={t('common.offline')} />}
         </Row>
-        {listed && <RadarButton kind="plain" />}
-        {onToggle && <Button kind="text" label={t(listed ? 'map.showMap' : 'map.showList')} onPress={onToggle} />}
+        {onToggle
+          ? <Button kind="text" label={t(listed ? 'map.showMap' : 'map.showList')} onPress={onToggle} />
+          : <RadarButton kind="plain" />}
       </Row>
       {listed
         ? (

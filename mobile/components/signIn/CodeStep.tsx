@@ -2,7 +2,7 @@ import { formatPhone } from '@hvilina/format'
 import { accountApi } from '@hvilina/types'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import TextField from '@/components/form/TextField'
 import Screen from '@/components/layout/Screen'
 import Button from '@/components/ui/Button'
@@ -57,7 +57,10 @@ const CodeStep = ({ phone, onBack }: { phone: string, onBack: () => void }): Rea
   )
   return (
     <Screen title={t('signIn.title')} onBack={onBack} footer={submit}>
-      <Text tone="muted">{t('signIn.codeIntro', { phone: formatPhone(phone) })}</Text>
+      <View>
+        <Text tone="muted">{t('signIn.codeIntro')}</Text>
+        <Text variant="heading">{formatPhone(phone)}</Text>
+      </View>
       <TextField
         label={t('signIn.code')}
         value={code}
@@ -68,7 +71,7 @@ const CodeStep = ({ phone, onBack }: { phone: string, onBack: () => void }): Rea
         autoFocus
         style={styles.code}
       />
-      <Row spread wrap gap={0}>
+      <Row spread wrap gap={0} style={styles.links}>
         <Button kind="text" label={t('signIn.resend')} busy={resend.isPending} onPress={resend.mutate} />
         <Button kind="text" label={t('signIn.changePhone')} onPress={onBack} />
       </Row>
@@ -78,6 +81,7 @@ const CodeStep = ({ phone, onBack }: { phone: string, onBack: () => void }): Rea
 
 const styles = StyleSheet.create({
   code: { minHeight: 68, fontFamily: FONTS.extraBold, fontSize: 28, letterSpacing: 10, textAlign: 'center' },
+  links: { marginHorizontal: -8 },
 })
 
 export default CodeStep

@@ -13,7 +13,7 @@ const map: Translation<typeof en> = {
   showList: 'Спіс',
   showMap: 'Карта',
   nearest: 'Найбліжэйшая машына',
-  fuelLevel: 'бак %{pct}%',
+  fuelLevel: 'бак\u00a0%{pct}%',
   perMinute: 'за хвіліну',
   locate: 'Паказаць, дзе я',
   bonuses: 'Бонусы: %{balance}',

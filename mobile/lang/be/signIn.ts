@@ -7,7 +7,7 @@ const signIn: Translation<typeof en> = {
   phone: 'Нумар тэлефона',
   badPhone: 'Увядзіце мясцовы мабільны нумар цалкам, з кодам аператара.',
   getCode: 'Атрымаць код',
-  codeIntro: 'Мы даслалі код на %{phone}.',
+  codeIntro: 'Мы даслалі код на',
   code: 'Код з SMS',
   shortCode: 'Увядзіце ўсе %{length} лічбаў.',
   resend: 'Даслаць новы код',

@@ -10,7 +10,7 @@ const map = {
   showList: 'List',
   showMap: 'Map',
   nearest: 'Nearest car',
-  fuelLevel: '%{pct}% fuel',
+  fuelLevel: '%{pct}%\u00a0fuel',
   perMinute: 'a minute',
   locate: 'Show where I am',
   bonuses: 'Bonuses: %{balance}',

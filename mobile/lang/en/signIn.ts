@@ -4,7 +4,7 @@ const signIn = {
   phone: 'Phone number',
   badPhone: 'Enter a local mobile number in full, with its operator code.',
   getCode: 'Get code',
-  codeIntro: 'We sent a code to %{phone}.',
+  codeIntro: 'We sent a code to',
   code: 'Code from the SMS',
   shortCode: 'Enter all %{length} digits.',
   resend: 'Send a new code',

@@ -13,7 +13,7 @@ const map: Translation<typeof en> = {
   showList: 'Список',
   showMap: 'Карта',
   nearest: 'Ближайшая машина',
-  fuelLevel: 'бак %{pct}%',
+  fuelLevel: 'бак\u00a0%{pct}%',
   perMinute: 'в минуту',
   locate: 'Показать, где я',
   bonuses: 'Бонусы: %{balance}',

@@ -7,7 +7,7 @@ const signIn: Translation<typeof en> = {
   phone: 'Номер телефона',
   badPhone: 'Введите местный мобильный номер полностью, с кодом оператора.',
   getCode: 'Получить код',
-  codeIntro: 'Мы отправили код на %{phone}.',
+  codeIntro: 'Мы отправили код на',
   code: 'Код из SMS',
   shortCode: 'Введите все %{length} цифр.',
   resend: 'Прислать новый код',

@@ -57,6 +57,8 @@ export const fixedColours = {
   ink: '#121829',
   scrim: 'rgba(10, 14, 26, 0.55)',
   shadow: 'rgba(18, 24, 41, 0.16)',
+  /** Sets a dark surface off from a dark map, where a shadow can't. */
+  rim: 'rgba(255, 255, 255, 0.12)',
   star: '#F2A60D',
   carBody: '#FBFCFE',
   carEdge: '#C5CBDA',
