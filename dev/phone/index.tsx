@@ -4,6 +4,7 @@ import App from '@/App'
 import deviceAdapters from '@/device'
 import type { Adapters } from '@/ports'
 import localPurchases from '../app/localPurchases'
+import pollingPush from '../app/pollingPush'
 
 const [devHost = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? []
 
@@ -11,6 +12,7 @@ const [devHost = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? []
 const adapters: Adapters = {
   ...deviceAdapters,
   apiUrl: deviceAdapters.apiUrl.replace('localhost', devHost),
+  push: pollingPush,
   purchases: localPurchases,
 }
 

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react'
 import LanguageChoice from '@/components/form/LanguageChoice'
 import Screen from '@/components/layout/Screen'
 import Pitch from '@/components/signIn/Pitch'
+import Badge from '@/components/ui/Badge'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Icon from '@/components/ui/Icon'
 import ListRow from '@/components/ui/ListRow'
+import useUnreadCount from '@/hooks/account/useUnreadCount'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import { nextStepOf } from '@/hooks/navigation/useGoOn'
 import useFormat from '@/hooks/useFormat'
@@ -19,6 +21,7 @@ const AccountRows = (): ReactElement => {
   const format = useFormat()
   const { navigate } = useAppNavigation()
   const { data: user } = useMe()
+  const unread = useUnreadCount()
   const step = nextStepOf(user)
   return (
     <>
@@ -45,7 +48,12 @@ const AccountRows = (): ReactElement => {
           value={user && format.money(user.bonusBalance)}
           onPress={() => navigate('Bonuses')}
         />
-        <ListRow icon="bell-outline" title={t('menu.inbox')} onPress={() => navigate('Inbox')} />
+        <ListRow
+          icon="bell-outline"
+          title={t('menu.inbox')}
+          trailing={unread > 0 ? <Badge tone="brand" label={t('menu.unread', { count: unread })} /> : undefined}
+          onPress={() => navigate('Inbox')}
+        />
       </Card>
     </>
   )

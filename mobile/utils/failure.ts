@@ -1,7 +1,7 @@
 import type { ApiError, ErrorCode } from '@hvilina/types'
 import { translate } from '@/lang/i18n'
 
-type LocalCode = 'unreachable' | 'timeout' | 'no_position'
+type LocalCode = 'unreachable' | 'timeout' | 'no_position' | 'unreadable_photo'
 
 /** An error whose message is fit to show: the server's own, or one of the app's. */
 export class Failure extends Error {

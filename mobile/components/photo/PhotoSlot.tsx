@@ -8,7 +8,7 @@ import usePhotoUpload from '@/hooks/usePhotoUpload'
 import useT from '@/hooks/useT'
 import type { Photo, ViewfinderProps } from '@/ports'
 import { keepPhoto } from '@/stores/photoStore'
-import { messageOf } from '@/utils/failure'
+import { Failure, messageOf } from '@/utils/failure'
 import * as toast from '@/utils/toast'
 import CameraOverlay from './CameraOverlay'
 import PhotoTile from './PhotoTile'
@@ -23,6 +23,8 @@ interface PhotoSlotProps {
   disabled?: boolean
   style?: StyleProp<ViewStyle>
 }
+
+const refuseFile = (): void => toast.failure(new Failure('unreadable_photo'))
 
 /** One photo of a form: taken or picked, shrunk, kept across a restart, and uploaded by itself. */
 const PhotoSlot = ({ slot, label, prompt = label, source, disabled, style }: PhotoSlotProps): ReactElement => {
@@ -40,15 +42,16 @@ const PhotoSlot = ({ slot, label, prompt = label, source, disabled, style }: Pho
 
   useEffect(() => {
     if (source === 'library') {
-      camera.recoverPick().then(keep).catch(toast.failure)
+      camera.recoverPick().then(keep).catch(refuseFile)
     }
   }, [camera, keep, source])
 
   const choose = (): void => {
-    const choosing = source === 'library'
-      ? camera.pick().then(keep)
-      : camera.requestPermission().then((allowed) => setShown(allowed ? 'camera' : 'denied'))
-    choosing.catch(toast.failure)
+    if (source === 'library') {
+      camera.pick().then(keep).catch(refuseFile)
+    } else {
+      camera.requestPermission().then((allowed) => setShown(allowed ? 'camera' : 'denied'), toast.failure)
+    }
   }
 
   return (

@@ -13,6 +13,7 @@ const menu: Translation<typeof en> = {
   cards: 'Банкаўскія карткі',
   bonuses: 'Бонусы',
   inbox: 'Апавяшчэнні',
+  unread: { one: '%{count} новае', few: '%{count} новыя', many: '%{count} новых' },
   tariffs: 'Тарыфы і Pass',
   help: 'Дапамога',
 }

@@ -16,6 +16,7 @@ const common = {
     unreachable: 'Can’t reach Hvilina. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
     no_position: 'Can’t find where you are. Check that location is on, step into the open and try again.',
+    unreadable_photo: 'That file is not a photo we can read. Choose a JPEG or PNG.',
     unknown: 'Something went wrong. Try again.',
   },
   photo: {

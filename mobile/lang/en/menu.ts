@@ -10,6 +10,7 @@ const menu = {
   cards: 'Payment cards',
   bonuses: 'Bonuses',
   inbox: 'Notifications',
+  unread: { one: '%{count} new', other: '%{count} new' },
   tariffs: 'Tariffs & Pass',
   help: 'Help',
 } as const

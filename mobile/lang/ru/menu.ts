@@ -13,6 +13,7 @@ const menu: Translation<typeof en> = {
   cards: 'Банковские карты',
   bonuses: 'Бонусы',
   inbox: 'Уведомления',
+  unread: { one: '%{count} новое', few: '%{count} новых', many: '%{count} новых' },
   tariffs: 'Тарифы и Pass',
   help: 'Помощь',
 }
