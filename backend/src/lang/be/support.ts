@@ -1,4 +1,37 @@
 import type { support as english } from '../en/support'
 import type { Translation } from '../translation'
 
-export const support: Translation<typeof english> = {}
+export const support: Translation<typeof english> = {
+  'error.dispute_open': 'Ваш зварот з гэтай нагоды ўжо ў нас. Мы паведамім, як толькі адкажам.',
+  'error.dispute_resolved': 'На гэты зварот ужо адказаў іншы аператар.',
+  'error.bad_repricing_time': 'Выберыце час паміж пачаткам і канцом паездкі.',
+  'error.fined_meanwhile': 'Да гэтай арэнды толькі што дадалі штраф. Закрыйце форму і праверце, ці не той гэта самы.',
+  'notice.dispute_answered.title': 'Падтрымка адказала на зварот',
+  'notice.dispute_answered.body': '%{answer}',
+  'dispute.creditReason': 'Зварот ад %{date}',
+  'export.reason': 'Плацяжы з %{from} па %{to}',
+  'export.column.date': 'Дата',
+  'export.column.time': 'Час',
+  'export.column.operation': 'Аперацыя',
+  'export.column.item': 'За што',
+  'export.column.amount': 'Сума',
+  'export.column.vat': 'У тым ліку ПДВ',
+  'export.column.currency': 'Валюта',
+  'export.column.paper': 'Чэк або карэкціроўка',
+  'export.column.rental': 'Арэнда',
+  'export.column.plate': 'Машына',
+  'export.column.driver': 'Кіроўца',
+  'export.column.operator': 'Аператар',
+  'export.column.reason': 'Прычына',
+  'export.operation.billed': 'Налічана',
+  'export.operation.credited': 'Налічэнне зменшана',
+  'export.operation.bonus_spent': 'Аплачана бонусамі',
+  'export.operation.bonus_returned': 'Вяртанне бонусаў',
+  'export.operation.captured': 'Аплачана карткай',
+  'export.operation.refunded': 'Вяртанне на картку',
+  'export.operation.written_off': 'Доўг спісаны',
+  'export.operation.store_sale': 'Прададзена праз краму праграм',
+  'export.item.trip': 'Паездка',
+  'export.item.fine': 'Штраф',
+  'export.item.pass': 'Pass',
+}

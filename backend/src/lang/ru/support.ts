@@ -1,4 +1,37 @@
 import type { support as english } from '../en/support'
 import type { Translation } from '../translation'
 
-export const support: Translation<typeof english> = {}
+export const support: Translation<typeof english> = {
+  'error.dispute_open': 'Ваше обращение по этому поводу уже у нас. Мы сообщим, как только ответим.',
+  'error.dispute_resolved': 'На это обращение уже ответил другой оператор.',
+  'error.bad_repricing_time': 'Выберите время между началом и концом поездки.',
+  'error.fined_meanwhile': 'К этой аренде только что добавили штраф. Закройте форму и проверьте, не тот ли это самый.',
+  'notice.dispute_answered.title': 'Поддержка ответила на обращение',
+  'notice.dispute_answered.body': '%{answer}',
+  'dispute.creditReason': 'Обращение от %{date}',
+  'export.reason': 'Платежи с %{from} по %{to}',
+  'export.column.date': 'Дата',
+  'export.column.time': 'Время',
+  'export.column.operation': 'Операция',
+  'export.column.item': 'За что',
+  'export.column.amount': 'Сумма',
+  'export.column.vat': 'В том числе НДС',
+  'export.column.currency': 'Валюта',
+  'export.column.paper': 'Чек или корректировка',
+  'export.column.rental': 'Аренда',
+  'export.column.plate': 'Машина',
+  'export.column.driver': 'Водитель',
+  'export.column.operator': 'Оператор',
+  'export.column.reason': 'Причина',
+  'export.operation.billed': 'Начислено',
+  'export.operation.credited': 'Начисление уменьшено',
+  'export.operation.bonus_spent': 'Оплачено бонусами',
+  'export.operation.bonus_returned': 'Возврат бонусов',
+  'export.operation.captured': 'Оплачено картой',
+  'export.operation.refunded': 'Возврат на карту',
+  'export.operation.written_off': 'Долг списан',
+  'export.operation.store_sale': 'Продано через магазин приложений',
+  'export.item.trip': 'Поездка',
+  'export.item.fine': 'Штраф',
+  'export.item.pass': 'Pass',
+}

@@ -1,0 +1,53 @@
+import type { ChargeKind, MovementKind, Page, Period } from '@hvilina/types'
+import { sql } from 'kysely'
+import type { Db } from '../database'
+import { listPage, withinPeriod } from '../lists'
+
+/** Few enough rows that turning them into text delays no other request by more than some milliseconds. */
+const BATCH_SIZE = 250
+
+export interface LedgerLine {
+  at: Date
+  operation: MovementKind | 'store_sale'
+  item: ChargeKind | 'pass'
+  amount: number
+  fullName: string | null
+  /** The receipt or the credit note that the line stands on. A store issues its own for a Pass. */
+  paper?: number
+  vatPct?: number
+  currency?: string
+  rentalNumber?: number
+  plate?: string
+  operator?: string | null
+  reason?: string | null
+}
+
+/** Reads the batch that follows a cursor. No connection is held between two batches. */
+export type LedgerReader = (db: Db, period: Period, timeZone: string, cursor?: string) => Promise<Page<LedgerLine>>
+
+export const readMovements: LedgerReader = (db, period, timeZone, cursor) => {
+  const movements = db.selectFrom('movements')
+    .innerJoin('charges', 'charges.id', 'movements.chargeId')
+    .innerJoin('receipts', (join) => join
+      .onRef('receipts.chargeId', '=', 'charges.id')
+      .on(sql<boolean>`coalesce(receipts.number = credit_note, receipts.kind = charges.kind)`))
+    .innerJoin('rentals', 'rentals.id', 'charges.rentalId')
+    .innerJoin('cars', 'cars.id', 'rentals.carId')
+    .leftJoin('users', 'users.id', 'charges.userId')
+    .leftJoin('operators', 'operators.id', 'receipts.operatorId')
+    .leftJoin('receiptReasons', 'receiptReasons.number', 'receipts.number')
+    .select(['movements.createdAt as at', 'movements.kind as operation', 'charges.kind as item', 'movements.amount', 'fullName'])
+    .select(['receipts.number as paper', 'vatPct', 'currency', 'operators.name as operator', 'reason'])
+    .select(['rentals.number as rentalNumber', 'plate'])
+    .where(withinPeriod('movements.createdAt', period, timeZone))
+  return listPage(movements, { sort: 'at', order: 'asc', cursor }, { at: ['movements.createdAt', 'movements.id'] }, BATCH_SIZE)
+}
+
+export const readPassSales: LedgerReader = (db, period, timeZone, cursor) => {
+  const sales = db.selectFrom('passes')
+    .leftJoin('users', 'users.id', 'passes.userId')
+    .select(['passes.createdAt as at', 'price as amount', 'fullName'])
+    .select([sql.lit('store_sale' as const).as('operation'), sql.lit('pass' as const).as('item')])
+    .where(withinPeriod('passes.createdAt', period, timeZone))
+  return listPage(sales, { sort: 'at', order: 'asc', cursor }, { at: ['passes.createdAt', 'passes.id'] }, BATCH_SIZE)
+}

@@ -1,0 +1,42 @@
+import { plateKey } from '@hvilina/format'
+import type { ChargeStatus, Country, Page, RentalQuery, Renter } from '@hvilina/types'
+import { type Expression, sql, type SqlBool } from 'kysely'
+import type { Db } from '../database'
+import { listPage, withinPeriod } from '../lists'
+import type { RentalRow } from '../rentals/tables'
+import { renterIn, renterMatches } from './renters'
+
+/** Each is worded so that a partial index serves it where its rentals are few. */
+const STAGES: Record<NonNullable<RentalQuery['stage']>, Expression<SqlBool>> = {
+  booking: sql`ended_at IS NULL AND started_at IS NULL`,
+  driving: sql`ended_at IS NULL AND rentals.state = 'driving'`,
+  parked: sql`ended_at IS NULL AND rentals.state = 'parked'`,
+  finished: sql`rentals.state = 'finished'`,
+  cancelled: sql`rentals.state = 'cancelled'`,
+  review: sql`problem ->> 'outcome' = 'review'`,
+}
+
+export interface ListedRental extends RentalRow {
+  driver: Renter
+  plate: string
+  model: string
+  credited: number | null
+  chargeStatus: ChargeStatus | null
+}
+
+export const list = (db: Db, query: RentalQuery, { region, timeZone }: Country): Promise<Page<ListedRental>> => {
+  const { stage, driver, plate, userId, carId } = query
+  const rentals = db.selectFrom('rentals')
+    .innerJoin('cars', 'cars.id', 'rentals.carId')
+    .leftJoin('charges', (join) => join.onRef('charges.rentalId', '=', 'rentals.id').on('charges.kind', '=', 'trip'))
+    .selectAll('rentals')
+    .select(['plate', 'model', 'credited', 'charges.status as chargeStatus', renterIn('rentals.userId')])
+    .where((where) => where.and({ 'rentals.userId': userId, carId }))
+    .where(stage ? STAGES[stage] : sql.lit(true))
+    .where(withinPeriod('bookedAt', query, timeZone))
+    .where(renterMatches('rentals.userId', driver, region))
+  return listPage(plate ? rentals.where('plateKey', 'like', `%${plateKey(plate)}%`) : rentals, query, {
+    bookedAt: ['bookedAt', 'rentals.number'],
+    costTotal: ['costTotal', 'rentals.number'],
+  })
+}
