@@ -1,11 +1,13 @@
+import DisputeScreen from '@/screens/DisputeScreen'
 import type { Routes } from './routes'
 
 export interface DisputeParams {
-  Dispute: { rentalId: string }
+  /** With `chargeId`, about that fine. */
+  Dispute: { rentalId: string, chargeId?: string }
 }
 
 const disputeRoutes: Routes<DisputeParams> = {
-  screens: {},
+  screens: { Dispute: DisputeScreen },
   effects: [],
 }
 
