@@ -66,7 +66,12 @@ export const theme = createTheme({
     MuiPaper: { defaultProps: { elevation: 0 }, styleOverrides: { rounded: { borderRadius: 20 } } },
     MuiPopover: { styleOverrides: { paper: { borderRadius: 12, boxShadow: FLOATING_SHADOW } } },
     MuiAutocomplete: { styleOverrides: { paper: { borderRadius: 16, marginTop: 4, boxShadow: FLOATING_SHADOW } } },
-    MuiDialog: { styleOverrides: { paper: { borderRadius: 26, boxShadow: FLOATING_SHADOW } } },
+    MuiDialog: {
+      styleOverrides: {
+        root: { '.MuiBackdrop-root': { backgroundColor: fixedColours.scrim } },
+        paper: { borderRadius: 26, boxShadow: FLOATING_SHADOW },
+      },
+    },
     MuiDialogTitle: { styleOverrides: { root: { fontWeight: 800, padding: '24px 24px 8px' } } },
     MuiDialogActions: { styleOverrides: { root: { padding: '4px 24px 24px' } } },
     MuiAlert: { styleOverrides: { root: { borderRadius: 12 } } },

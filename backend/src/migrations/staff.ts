@@ -49,6 +49,7 @@ BEGIN
   RETURN OLD;
 END $$;
 CREATE TRIGGER an_audit_entry_is_final BEFORE UPDATE OR DELETE ON audit_log FOR EACH ROW EXECUTE FUNCTION keep_audit_entry();
+CREATE TRIGGER the_audit_log_is_kept BEFORE TRUNCATE ON audit_log EXECUTE FUNCTION keep_audit_entry();
 
 CREATE TABLE help_texts (
   topic text PRIMARY KEY,

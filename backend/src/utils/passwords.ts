@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 import bcrypt from 'bcrypt'
 
-const COST = 12
+const COST = 11
 
 // bcrypt reads only 72 bytes, which is 36 Cyrillic letters.
 const digest = (password: string): string => hash('sha256', `hvilina ${password.normalize()}`, 'base64')

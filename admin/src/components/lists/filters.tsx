@@ -52,7 +52,7 @@ export const TextFilter = ({ name, ...props }: FilterProps & Pick<TextFieldProps
       value={draft ?? applied}
       onChange={({ target }) => setDraft(target.value)}
       slotProps={{ inputLabel: { shrink: true } }}
-      sx={{ width: props.type === 'date' ? 164 : 260 }}
+      sx={{ width: props.type === 'date' ? 164 : 260, input: { color: draft ?? applied ? 'text.primary' : 'text.secondary' } }}
       {...props}
     />
   )

@@ -12,6 +12,8 @@ import { strings } from '@/lang/search'
 import { terms } from '@/lang/terms'
 import pageOf from '@/utils/pageOf'
 
+const HIT_LOOK = { my: 0, '.MuiListItemText-primary': { fontWeight: 700 } }
+
 const wordsFor = (hit: SearchHit, format: Formatter): { primary: string, secondary: string } => {
   switch (hit.kind) {
     case 'driver':
@@ -49,7 +51,7 @@ const SearchBox = (): ReactNode => {
       groupBy={({ kind }) => strings.KINDS[kind]}
       getOptionKey={({ id }) => id}
       getOptionLabel={(hit) => wordsFor(hit, format).primary}
-      renderOption={({ key, ...props }, hit) => <li key={key} {...props}><ListItemText {...wordsFor(hit, format)} sx={{ my: 0 }} /></li>}
+      renderOption={({ key, ...props }, hit) => <li key={key} {...props}><ListItemText {...wordsFor(hit, format)} sx={HIT_LOOK} /></li>}
       renderInput={({ InputProps, inputProps, ...props }) => (
         <TextField
           {...props}
@@ -60,6 +62,7 @@ const SearchBox = (): ReactNode => {
           }}
         />
       )}
+      slotProps={{ listbox: { sx: { maxHeight: '70vh' } } }}
       size="small"
       forcePopupIcon={false}
       autoHighlight
