@@ -1,0 +1,48 @@
+import { formatPhone } from '@hvilina/format'
+import { driverApi } from '@hvilina/types'
+import { Box, Stack } from '@mui/material'
+import type { ReactNode } from 'react'
+import { useParams } from 'react-router-dom'
+import Loaded from '@/components/layout/Loaded'
+import Page from '@/components/layout/Page'
+import TermChip from '@/components/layout/TermChip'
+import DriverDetails from '@/components/people/driver/DriverDetails'
+import DriverHistory from '@/components/people/driver/DriverHistory'
+import DriverStats from '@/components/people/driver/DriverStats'
+import { BlockButton } from '@/components/people/driver/driverActions'
+import StatusAlert from '@/components/people/driver/StatusAlert'
+import Wallet from '@/components/people/driver/Wallet'
+import useApi from '@/hooks/useApi'
+import { strings } from '@/lang/people/drivers'
+
+const Driver = (): ReactNode => {
+  const { id = '' } = useParams()
+  const file = useApi(driverApi.file, { params: { id } })
+  const { data } = file
+  return (
+    <Page
+      title={data ? data.fullName ?? formatPhone(data.phone) : strings.DRIVER}
+      back="/drivers"
+      status={data && <TermChip term="userStatus" value={data.status} />}
+      actions={data && <BlockButton key={data.status} driver={data} />}
+    >
+      <Loaded query={file}>
+        {(driver) => (
+          <>
+            <StatusAlert driver={driver} />
+            <DriverStats driver={driver} />
+            <Box flex={1} display="grid" gridTemplateColumns={{ xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 320px' }} gap={2}>
+              <DriverHistory id={id} />
+              <Stack gap={2}>
+                <DriverDetails driver={driver} />
+                <Wallet driver={driver} />
+              </Stack>
+            </Box>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  )
+}
+
+export default Driver
