@@ -31,9 +31,9 @@ const account = {
   },
   status: {
     guest: { name: 'Not registered', title: 'Add your licence', text: 'Registration takes two photos and a couple of minutes.' },
-    pending: { name: 'Under review', title: 'We are checking your documents', text: 'Applications are reviewed in the order they come in.' },
-    approved: { name: 'Approved', title: 'You are approved', text: 'Your documents are in order. Welcome to Hvilina.' },
-    rejected: { name: 'Not approved', title: 'We couldn’t approve you', text: 'Put right what is named below, and apply again.' },
+    pending: { name: 'Under review', title: 'We are checking your documents', text: 'We review them in the order they come in.' },
+    approved: { name: 'Approved', title: 'You are approved', text: 'Welcome to Hvilina.' },
+    rejected: { name: 'Not approved', title: 'We couldn’t approve you', text: 'See why below, then apply again.' },
     blocked: {
       name: 'Blocked',
       title: 'Your account is blocked',
