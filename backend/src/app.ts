@@ -5,6 +5,7 @@ import helmet from 'helmet'
 import nocache from 'nocache'
 import errorHandler from './middlewares/errorHandler'
 import officePages from './middlewares/officePages'
+import requestScope from './middlewares/requestScope'
 import routes from './routes'
 import type { Context } from './services/context'
 import AppError from './utils/AppError'
@@ -21,7 +22,7 @@ const createApp = (ctx: Context): Express => {
   }
 
   for (const { endpoint, serve } of routes) {
-    app[endpoint.method](endpoint.path, (req, res) => serve(ctx, req, res))
+    app[endpoint.method](endpoint.path, (req, res) => serve(requestScope(ctx, req, res), req, res))
   }
   if (ctx.config.officeFolder) {
     app.use(officePages(ctx.config.officeFolder))

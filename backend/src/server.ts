@@ -1,5 +1,3 @@
-import { createServer } from 'node:http'
-import { promisify } from 'node:util'
 import type pg from 'pg'
 import createApp from './app'
 import type { Config } from './config/config'
@@ -7,6 +5,7 @@ import jobs from './jobs'
 import { listenToCars } from './jobs/carListener'
 import { startScheduler } from './jobs/scheduler'
 import { createVoices } from './lang/i18n'
+import { createMetrics } from './middlewares/metrics'
 import { createDb, createPool, migrate } from './models/database'
 import { createLimiter } from './models/rateLimits'
 import type { Adapters } from './ports'
@@ -14,7 +13,7 @@ import * as TelemetryService from './services/cars/TelemetryService'
 import type { Context } from './services/context'
 import { createBackground } from './utils/background'
 import { createBatcher } from './utils/batcher'
-import listen from './utils/listen'
+import { type HttpServer, serveHttp } from './utils/httpServer'
 import type { Logger } from './utils/logger'
 import { createMemo } from './utils/memo'
 import { createSignals } from './utils/signals'
@@ -22,6 +21,7 @@ import { createVault } from './utils/vault'
 
 export interface RunningServer {
   port: number
+  metricsPort?: number
   ctx: Context
   /** Resolves once all that the server has heard or begun so far shows through the API. */
   settle: () => Promise<void>
@@ -49,12 +49,20 @@ const createContext = (config: Config, adapters: Adapters, log: Logger, pool: pg
   return ctx
 }
 
+const openPorts = async (ctx: Context, pool: pg.Pool): Promise<{ api: HttpServer, monitor?: HttpServer }> => {
+  const { host, port, metrics } = ctx.config
+  if (!metrics) {
+    return { api: await serveHttp(host, port, createApp(ctx)) }
+  }
+  const { timing, scrape } = createMetrics(ctx, pool)
+  return { api: await serveHttp(host, port, timing(createApp(ctx))), monitor: await serveHttp(metrics.host, metrics.port, scrape) }
+}
+
 /** Migrates the database, then serves the API, listens to the cars and runs the jobs. */
 export const startServer = async (config: Config, adapters: Adapters, log: Logger): Promise<RunningServer> => {
   const pool = createPool(config.databaseUrl, config.databasePoolSize, log)
   const ctx = createContext(config, adapters, log, pool)
-  const http = createServer(createApp(ctx))
-  const port = await migrate(ctx.db).then(() => listen(http, config.host, config.port)).catch(async (error: unknown) => {
+  const { api, monitor } = await migrate(ctx.db).then(() => openPorts(ctx, pool)).catch(async (error: unknown) => {
     await pool.end()
     throw error
   })
@@ -68,12 +76,13 @@ export const startServer = async (config: Config, adapters: Adapters, log: Logge
   }
 
   return {
-    port,
+    port: api.port,
+    metricsPort: monitor?.port,
     ctx,
     settle,
     catchUp: () => settle().then(scheduler.runAll).then(settle),
     close: async () => {
-      await promisify(http.close.bind(http))()
+      await Promise.all([api.close(), monitor?.close()])
       await scheduler.stop()
       await carListener.stop()
       await settle()

@@ -28,6 +28,8 @@ export interface Config {
   corsOrigins: (string | RegExp)[]
   /** Multiplies each rate limit that counts per address or over everyone. */
   sharedLimitScale: number
+  /** Where Prometheus reads the metrics, if anywhere. */
+  metrics?: { host: string, port: number }
   /** The built back office, where this server is to serve it. */
   officeFolder?: string
 }

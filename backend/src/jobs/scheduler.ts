@@ -1,4 +1,5 @@
 import type { Context } from '../services/context'
+import { withFacts } from '../utils/logger'
 import type { Job } from './job'
 
 export interface Scheduler {
@@ -9,9 +10,10 @@ export interface Scheduler {
 
 export const startScheduler = (ctx: Context, jobs: Job[]): Scheduler => {
   const runners = jobs.map(({ name, everyMs, run }) => {
+    const log = withFacts(ctx.log, { job: name })
     let running: Promise<unknown> | null = null
-    const start = (): Promise<unknown> => running ??= run(ctx)
-      .catch((error: unknown) => ctx.log.error(`The job "${name}" failed`, { error }))
+    const start = (): Promise<unknown> => running ??= run({ ...ctx, log })
+      .catch((error: unknown) => log.error('A job failed', { error }))
       .finally(() => (running = null))
     return { start, finished: () => running, timer: setInterval(start, everyMs) }
   })

@@ -2,6 +2,7 @@ import { type ApiError, ERROR_STATUS } from '@hvilina/types'
 import type { ErrorRequestHandler } from 'express'
 import type { Context } from '../services/context'
 import AppError from '../utils/AppError'
+import requestScope from './requestScope'
 import voiceOf from './voiceOf'
 
 const toRefusal = (error: unknown): AppError => {
@@ -16,7 +17,7 @@ const toRefusal = (error: unknown): AppError => {
 const errorHandler = (ctx: Context): ErrorRequestHandler => (error: unknown, req, res, _next) => {
   const { code, details } = toRefusal(error)
   if (code === 'server_error') {
-    ctx.log.error('A request failed', { method: req.method, route: req.route?.path, error })
+    requestScope(ctx, req, res).log.error('A request failed', { error })
   }
   if (res.headersSent) {
     res.destroy()

@@ -5,5 +5,6 @@ import { route } from './route'
 
 export default [
   route(systemApi.health, anyone, systemController.health),
+  route(systemApi.alive, anyone, systemController.alive),
   route(systemApi.settings, anyone, systemController.settings),
 ]

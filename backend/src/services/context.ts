@@ -50,6 +50,6 @@ export const inTransaction = async <Result>(ctx: Context, work: (tx: Tx) => Prom
   const followUps: Parameters<Tx['afterCommit']>[] = []
   const afterCommit: Tx['afterCommit'] = (...followUp) => followUps.push(followUp)
   const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, zones, afterCommit }))
-  followUps.forEach(([name, followUp]) => ctx.background.run(name, () => followUp(ctx)))
+  followUps.forEach(([name, followUp]) => ctx.background.run(name, () => followUp(ctx), ctx.log))
   return result
 }

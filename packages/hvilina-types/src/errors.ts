@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   too_many_requests: 429,
   server_error: 500,
+  not_ready: 503,
   ...DRIVER_ERRORS,
   ...OFFICE_ERRORS,
 } as const

@@ -9,5 +9,6 @@ export const common: Translation<typeof english> = {
   'error.not_found': 'Нічога не знайшлі.',
   'error.too_large': 'Занадта вялікі памер. Мяжа — %{limitKb} кБ.',
   'error.too_many_requests': 'Занадта шмат спроб. Паўтарыце праз %{minutes} хв.',
+  'error.not_ready': 'Сервер не можа звязацца з базай даных.',
   'error.server_error': 'У нас нешта зламалася. Паспрабуйце яшчэ раз.',
 }

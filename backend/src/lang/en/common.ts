@@ -6,5 +6,6 @@ export const common = {
   'error.not_found': 'We could not find that.',
   'error.too_large': 'That is too large. The limit is %{limitKb} kB.',
   'error.too_many_requests': 'Too many tries. Try again in %{minutes} min.',
+  'error.not_ready': 'The server cannot reach its database.',
   'error.server_error': 'Something went wrong on our side. Try again.',
 }

@@ -9,5 +9,6 @@ export const common: Translation<typeof english> = {
   'error.not_found': 'Ничего не нашли.',
   'error.too_large': 'Слишком большой размер. Предел — %{limitKb} кБ.',
   'error.too_many_requests': 'Слишком много попыток. Повторите через %{minutes} мин.',
+  'error.not_ready': 'Сервер не может связаться с базой данных.',
   'error.server_error': 'У нас что-то сломалось. Попробуйте ещё раз.',
 }

@@ -8,6 +8,9 @@ export const listFree = (db: Db): Promise<Pick<CarRow, typeof LISTED[number]>[]>
   // Cars of one model side by side compress better.
   db.selectFrom('cars').select(LISTED).where('state', '=', 'free').orderBy('model').orderBy('plate').execute()
 
+export const countByState = (db: Db): Promise<{ state: CarRow['state'], count: number }[]> =>
+  db.selectFrom('cars').select(['state', db.fn.countAll<number>().as('count')]).groupBy('state').execute()
+
 export const find = (db: Db, id: string): Promise<CarRow | undefined> =>
   db.selectFrom('cars').selectAll().where('id', '=', id).executeTakeFirst()
 

@@ -28,8 +28,11 @@ export const BELARUS: Country = {
 export const settingsSchema = z.object({ country: countrySchema, passesOnSale: z.boolean() })
 export type Settings = z.infer<typeof settingsSchema>
 
+const okSchema = z.object({ ok: z.boolean() })
+
 export const systemApi = {
-  health: { method: 'get', path: '/health', summary: 'Answers 200 once the server can serve', reply: z.object({ ok: z.boolean() }) },
+  health: { method: 'get', path: '/health', summary: 'Readiness: 200 while the server can serve', reply: okSchema },
+  alive: { method: 'get', path: '/health/live', summary: 'Liveness: 200 while the process answers', reply: okSchema },
   openApi: { method: 'get', path: '/openapi.json', summary: 'This document', reply: z.looseObject({ openapi: z.string() }) },
   settings: { method: 'get', path: '/settings', summary: 'The country and what is on sale', reply: settingsSchema },
 } as const satisfies Api
