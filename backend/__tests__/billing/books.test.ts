@@ -1,9 +1,10 @@
 import { givePass, linkTestCard } from '@hvilina/dev/stack/testDrivers'
 import { createOutage, moneyFaults, providerBook } from '@hvilina/test/support/money'
 import { newOperator } from '@hvilina/test/support/operators'
-import { book, finishTrip } from '@hvilina/test/support/rides'
+import { book, finishTrip, startTrip } from '@hvilina/test/support/rides'
+import { PLACES } from '@hvilina/test/support/testCity'
 import { useWorld } from '@hvilina/test/support/world'
-import { accountApi, noticeApi, passApi, receiptApi } from '@hvilina/types'
+import { accountApi, noticeApi, passApi, receiptApi, rentalApi } from '@hvilina/types'
 import { sql } from 'kysely'
 import * as CorrectionService from '../../src/services/billing/CorrectionService'
 import * as DebtService from '../../src/services/billing/DebtService'
@@ -55,6 +56,16 @@ describe('receipts', () => {
       'Бонусамі: 3,25',
       'Карткай: 3,25',
     ])
+  })
+
+  test.each([['daily', 8035], ['fix', 945]])('on the %s tariff too, 27 insured minutes cost %i everywhere', async (kind, cost) => {
+    const [driver, car] = [await world.newDriver(), await world.newCar()]
+    const quote = kind === 'fix' ? await driver.ok(rentalApi.quote, { body: { carId: car.id, ...PLACES.acrossTown } }) : null
+    const trip = await startTrip(world, { driver, car, tariffId: `economy-${kind}`, quoteId: quote?.id, extInsurance: true })
+    await world.advance({ minutes: 27 })
+    const figures = [await trip.read(), await trip.end(), await driver.ok(receiptApi.read, trip)]
+    expect(figures.map(({ costTotal }) => costTotal)).toEqual([cost, cost, cost])
+    expect(await providerBook(world, driver)).toEqual([`captured ${cost}`])
   })
 
   test('the PDF has a page for each paper, in the language asked for, and only its driver gets it', async () => {

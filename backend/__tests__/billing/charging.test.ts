@@ -1,9 +1,12 @@
+import { createServer } from 'node:http'
 import { linkTestCard } from '@hvilina/dev/stack/testDrivers'
 import { createOutage, moneyFaults, providerBook, setCardOutcome } from '@hvilina/test/support/money'
 import { book, finishTrip } from '@hvilina/test/support/rides'
 import { useWorld } from '@hvilina/test/support/world'
 import { accountApi, cardApi, debtApi, noticeApi, rentalApi } from '@hvilina/types'
 import axios from 'axios'
+import httpPaymentProvider from '../../src/adapters/httpPaymentProvider'
+import listen from '../../src/utils/listen'
 
 const outage = createOutage()
 const world = useWorld({ adapt: outage.adapt })
@@ -120,6 +123,16 @@ describe('charging', () => {
     expect((await trip.read()).chargeStatus).toBe('paid')
     expect(await providerBook(world, driver)).toEqual(['captured 600'])
   })
+
+  test.each([[402, '{"status":"declined"}'], [503, ''], [200, '{"status":"processing"}'], [200, '<html>']])(
+    'a bridge that answers %i %s has given no outcome',
+    async (status, body) => {
+      const bridge = createServer((_, res) => res.writeHead(status, { Connection: 'close' }).end(body))
+      const provider = httpPaymentProvider({ url: `http://127.0.0.1:${await listen(bridge, '127.0.0.1', 0)}`, key: 'key' })
+      const answer = provider.charge({ key: 'one', token: 'card', amount: 600, currency: 'BYN' }).finally(() => bridge.close())
+      await expect(answer).rejects.toThrow()
+    },
+  )
 
   test('a charge blocks booking from its first decline, while the next card is still being tried', async () => {
     const driver = await driverWith('declined', 'ok')

@@ -31,7 +31,7 @@ const useBadges = ({ state, payment }: Rental): ReactElement[] => {
 const HistoryRow = ({ rental }: { rental: Rental }): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const { surface } = useColours()
+  const { surface, line } = useColours()
   const { navigate } = useAppNavigation()
   const badges = useBadges(rental)
   const { id: rentalId, state, car, bookedAt, driveMin, parkMin, distanceKm, payment } = rental
@@ -42,11 +42,11 @@ const HistoryRow = ({ rental }: { rental: Rental }): ReactElement => {
   ]
   return (
     <Touchable onPress={() => navigate('Summary', { rentalId })} style={[styles.row, { backgroundColor: surface }]}>
-      <CarDrawing car={car} width={64} />
+      <View style={[styles.picture, { backgroundColor: line }]}><CarDrawing car={car} width={56} /></View>
       <View style={styles.texts}>
-        <Row spread wrap style={styles.title}>
+        <Row spread wrap gap={0}>
           <Text variant="strong">{car.model}</Text>
-          {!isActive(state) && <Text variant="strong">{payment ? format.money(cardShareOf(payment)) : t('billing.bill.free')}</Text>}
+          {!isActive(state) && <Text variant="strong">{format.money(cardShareOf(payment))}</Text>}
         </Row>
         <Text variant="caption">{facts.join(' · ')}</Text>
         {badges.length > 0 && <Row wrap gap={4} style={styles.badges}>{badges}</Row>}
@@ -57,8 +57,8 @@ const HistoryRow = ({ rental }: { rental: Rental }): ReactElement => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingRight: 16, borderRadius: RADIUS.control },
+  picture: { paddingHorizontal: 4, paddingVertical: 12, borderRadius: RADIUS.badge },
   texts: { flex: 1 },
-  title: { rowGap: 0 },
   badges: { marginTop: 6 },
 })
 

@@ -17,7 +17,7 @@ interface PaperCardProps {
 }
 
 /** The frame of a receipt or a credit note: its number and date above, its VAT and seller below. */
-const PaperCard = ({ title, paper: { issuedAt, seller, currency, vatPct, vat }, children }: PaperCardProps): ReactElement => {
+const PaperCard = ({ title, paper: { issuedAt, seller, vatPct, vat }, children }: PaperCardProps): ReactElement => {
   const t = useT()
   const format = useFormat()
   return (
@@ -26,13 +26,13 @@ const PaperCard = ({ title, paper: { issuedAt, seller, currency, vatPct, vat }, 
         <Logo size={40} />
         <View style={styles.titles}>
           <Text variant="heading" role="heading">{title}</Text>
-          <Text variant="caption">{format.dateTime(issuedAt)} · {t('billing.receipt.currency', { currency })}</Text>
+          <Text variant="caption">{format.dateTime(issuedAt)}</Text>
         </View>
       </Row>
       <Divider bold />
       {children}
       {vatPct > 0
-        ? <Figure tone="muted" label={t('billing.receipt.vat', { percent: format.number(vatPct) })} value={format.amount(vat)} />
+        ? <Figure tone="muted" label={t('billing.receipt.vat', { percent: format.number(vatPct) })} value={format.money(vat)} />
         : <Text tone="muted">{t('billing.receipt.noVat')}</Text>}
       <Divider bold />
       <Text variant="caption" selectable>

@@ -38,7 +38,7 @@ const TripReceipt = ({ receipt }: { receipt: Receipt }): ReactElement => {
       )}
       <Divider bold />
       <BillLines {...receipt} />
-      <Figure label={t('billing.bill.byCard')} value={format.amount(receipt.cash)} />
+      <Figure label={t('billing.bill.byCard')} value={format.money(receipt.cash)} />
     </PaperCard>
   )
 }
@@ -50,7 +50,7 @@ const Addendum = ({ paper }: { paper: LaterPaper }): ReactElement => {
   return (
     <PaperCard title={title} paper={paper}>
       <Text>{paper.reason}</Text>
-      {paper.kind === 'fine' && <Figure label={t('billing.bill.fine')} value={format.amount(paper.amount)} />}
+      {paper.kind === 'fine' && <Figure label={t('billing.bill.fine')} value={format.money(paper.amount)} />}
       {paper.kind === 'credit' && (
         <>
           <Figure tone="muted" label={t('billing.receipt.corrects')} value={paper.corrects} />

@@ -23,11 +23,13 @@ export const insert = (db: Db, charge: NewCharge): Promise<unknown> => db.insert
 type Posting = Omit<Insertable<Tables['movements']>, 'kind' | 'amount'>
 
 /** The only way in which a charge's sums change: each amount that is not zero becomes a movement. */
-export const post = (db: Db, posting: Posting, amounts: Partial<Sums>): Promise<DriverCharge> => {
+export const post = async (db: Db, posting: Posting, amounts: Partial<Sums>): Promise<DriverCharge> => {
   const changes = Object.entries(amounts) as [keyof Sums, number][]
   const movements = changes.filter(([, amount]) => amount !== 0).map(([sum, amount]) => ({ ...posting, kind: KIND_OF[sum], amount }))
-  const query = movements.length > 0 ? db.with('added', (added) => added.insertInto('movements').values(movements)) as unknown as Db : db
-  return query.updateTable('charges')
+  if (movements.length > 0) {
+    await db.insertInto('movements').values(movements).execute()
+  }
+  return db.updateTable('charges')
     .set(Object.fromEntries(changes.map(([sum, amount]) => [sum, sql`${sql.ref(sum)} + ${amount}`])))
     .where('id', '=', posting.chargeId)
     .returningAll()
@@ -50,7 +52,7 @@ export const findOfTrip = (db: Db, rentalId: string): Promise<ChargeRow | undefi
 export const lock = async (db: Db, id: string): Promise<DriverCharge | undefined> => {
   const driver = await db.selectFrom('users')
     .select('id')
-    .where('id', '=', db.selectFrom('charges').select('userId').where('id', '=', id).$castTo<{ userId: string }>())
+    .where('id', '=', db.selectFrom('charges').select('userId').where('id', '=', id))
     .forNoKeyUpdate()
     .executeTakeFirst()
   return driver && await find(db, id) as DriverCharge

@@ -10,6 +10,8 @@ export interface PassMinutes {
   minutes: number
 }
 
+export const totalOf = (passes: PassMinutes[]): number => passes.reduce((sum, { minutes }) => sum + minutes, 0)
+
 export const list = (db: Db, userId: string): Promise<PassRow[]> =>
   db.selectFrom('passes').selectAll().where('userId', '=', userId).orderBy('validUntil', 'desc').limit(LISTED_PASSES).execute()
 
@@ -34,8 +36,6 @@ export const listLeft = (db: Db, userId: string, carClass: CarClass, at: Date): 
 /** The Pass minutes that a trip which starts at this time may draw on. */
 export const minutesLeft = async (db: Db, userId: string, carClass: CarClass, at: Date): Promise<number> =>
   totalOf(await listLeft(db, userId, carClass, at))
-
-export const totalOf = (passes: PassMinutes[]): number => passes.reduce((sum, { minutes }) => sum + minutes, 0)
 
 /** What a rental has taken from each Pass, the last to expire first. */
 export const listUsed = (db: Db, rentalId: string): Promise<PassMinutes[]> => db

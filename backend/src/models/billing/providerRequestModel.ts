@@ -1,4 +1,5 @@
 import { type Selectable, sql } from 'kysely'
+import type { BookEntry } from '../../ports'
 import type { Db, Tables } from '../database'
 
 export type RequestTable = 'attempts' | 'refunds'
@@ -6,7 +7,7 @@ export type RequestTable = 'attempts' | 'refunds'
 export type RequestRow<Table extends RequestTable> = Selectable<Tables[Table]>
 
 /** Stores the provider's answer. False if someone who asked under the same key has stored it already. */
-export const answer = async (db: Db, table: RequestTable, id: string, status: string, at: Date): Promise<boolean> => {
+export const answer = async (db: Db, table: RequestTable, id: string, status: BookEntry['status'], at: Date): Promise<boolean> => {
   const { rows } = await sql`
     UPDATE ${sql.table(table)} SET status = ${status}, answered_at = ${at} WHERE id = ${id} AND status = 'pending' RETURNING id
   `.execute(db)

@@ -10,6 +10,7 @@ import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import usePurchase from '@/hooks/billing/usePurchase'
 import useFormat from '@/hooks/useFormat'
+import useOnline from '@/hooks/useOnline'
 import usePasses from '@/hooks/usePasses'
 import useT from '@/hooks/useT'
 
@@ -34,7 +35,7 @@ const ActivePass = ({ pass }: { pass: Pass }): ReactElement => {
         <Text variant="heading" role="heading">{title}</Text>
         <Badge tone="success" label={status} />
       </Row>
-      <Text variant="title">{left}</Text>
+      <Text variant="button">{left}</Text>
       <ProgressBar share={pass.minutesLeft / pass.minutesTotal} label={left} tone={CLASS_TONES[pass.class]} />
       <Text variant="caption">{t('billing.pass.until', { date: format.dateTime(pass.validUntil) })}</Text>
     </Card>
@@ -49,7 +50,8 @@ const PastPass = ({ pass }: { pass: Pass }): ReactElement => {
 /** The Passes that the driver can use, and one that is paid for but has not arrived. */
 export const ActivePasses = (): ReactElement => {
   const t = useT()
-  const { data: passes = [] } = usePasses()
+  const { data: passes, error, refetch, isFetching } = usePasses()
+  const online = useOnline()
   const { buy: deliver, undelivered } = usePurchase()
   return (
     <>
@@ -61,7 +63,10 @@ export const ActivePasses = (): ReactElement => {
           action={{ label: t('billing.pass.send'), onPress: deliver }}
         />
       )}
-      {passes.filter(({ status }) => status === 'active').map((pass) => <ActivePass key={pass.id} pass={pass} />)}
+      {online && error && !passes && (
+        <Banner tone="warning" text={t('billing.pass.notLoaded')} action={{ label: t('common.retry'), busy: isFetching, onPress: refetch }} />
+      )}
+      {passes?.filter(({ status }) => status === 'active').map((pass) => <ActivePass key={pass.id} pass={pass} />)}
     </>
   )
 }

@@ -49,6 +49,7 @@ const usePriceList = (tariff: Tariff): PriceList => {
       details: [
         [t('billing.tariffs.passRate'), perMinute(Math.ceil(passPrice / minutes))],
         [t('billing.tariffs.validFor'), t('billing.tariffs.validDays', { count: tariff.passDays ?? 0 })],
+        [t('billing.tariffs.afterPass'), driving],
         [t('billing.bill.lines.park'), parked],
       ],
     },
@@ -86,13 +87,14 @@ const TariffCard = ({ tariff, children }: { tariff: Tariff, children?: ReactNode
       <Text>{t(`billing.tariffs.about.${tariff.kind}`, fixLimits)}</Text>
       <Divider bold />
       {details.map(([label, value]) => <Figure key={label} tone="muted" label={label} value={value} />)}
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
   disc: { padding: 11, borderRadius: RADIUS.round },
+  action: { marginTop: 8 },
   price: { marginLeft: 'auto' },
 })
 
