@@ -1,3 +1,4 @@
+export * from './cards'
 export * from './formatter'
 export * from './parseMoney'
 export * from './phones'
