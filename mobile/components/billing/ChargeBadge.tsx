@@ -1,8 +1,8 @@
+import { cardName } from '@hvilina/format'
 import type { Charge } from '@hvilina/types'
 import type { ReactElement } from 'react'
 import Badge from '@/components/ui/Badge'
 import useT from '@/hooks/useT'
-import { cardName } from '@/utils/payments'
 
 const TONES = { free: 'success', pending: 'brand', paid: 'success', failed: 'warning', debt: 'danger' } as const
 

@@ -1,3 +1,4 @@
+import { cardName } from '@hvilina/format'
 import { cardApi, type Card, type NewCard } from '@hvilina/types'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import useAppNavigation, { type RouteParams } from '@/hooks/navigation/useAppNavigation'
@@ -5,7 +6,6 @@ import useGoOn from '@/hooks/navigation/useGoOn'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import * as PaymentService from '@/services/PaymentService'
-import { cardName } from '@/utils/payments'
 import * as toast from '@/utils/toast'
 
 /** Links a card, and then leads on to the car that waits on the map, or else back. */

@@ -1,10 +1,10 @@
+import { cardExpiry } from '@hvilina/format'
 import { palettes } from '@hvilina/theme'
 import type { Card } from '@hvilina/types'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg'
 import { FONTS, RADIUS } from '@/config/theme'
-import { cardExpiry } from '@/utils/payments'
 
 const WIDTH = 320
 const HEIGHT = 176

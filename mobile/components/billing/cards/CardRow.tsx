@@ -1,3 +1,4 @@
+import { cardExpiry, cardName } from '@hvilina/format'
 import { type Card, cardApi } from '@hvilina/types'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
@@ -9,7 +10,6 @@ import useColours from '@/hooks/useColours'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import { refresh } from '@/services/queries'
-import { cardExpiry, cardName } from '@/utils/payments'
 import * as toast from '@/utils/toast'
 
 /** A tap makes the card the default. */

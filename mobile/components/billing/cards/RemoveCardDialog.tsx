@@ -1,3 +1,4 @@
+import { cardName } from '@hvilina/format'
 import { type Card, cardApi } from '@hvilina/types'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
@@ -9,7 +10,6 @@ import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import * as PaymentService from '@/services/PaymentService'
 import { messageOf } from '@/utils/failure'
-import { cardName } from '@/utils/payments'
 
 interface RemoveCardDialogProps {
   card: Card
