@@ -8,13 +8,15 @@ const useHotkey = (hotkey: string, act: () => void): void => {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const pressed = `${event.ctrlKey || event.metaKey ? 'Ctrl+' : ''}${event.altKey ? 'Alt+' : ''}${event.code}`
     if (pressed === hotkey && !event.repeat && !(event.target as Element).closest('input, textarea, .MuiModal-root')) {
+      // The focused control must not act on the key as well.
       event.preventDefault()
+      event.stopPropagation()
       act()
     }
   })
   useEffect(() => {
-    document.addEventListener('keydown', onKey)
-    return () => document.removeEventListener('keydown', onKey)
+    document.addEventListener('keydown', onKey, { capture: true })
+    return () => document.removeEventListener('keydown', onKey, { capture: true })
   }, [])
 }
 

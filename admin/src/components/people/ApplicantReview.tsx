@@ -28,7 +28,7 @@ const Application = ({ driver, application }: { driver: DriverFile, application:
       <LicenceFlag history={application.licenceHistory} />
       {driver.firstApprovedAt && <Alert severity="info">{strings.CHANGED_DETAILS(format.date(driver.firstApprovedAt))}</Alert>}
       <ApplicationFacts driver={driver} application={application} />
-      <Box flex={1} minHeight={320} display="grid" gridTemplateColumns="3fr 2fr" gap={1.5}>
+      <Box flex={1} minHeight={280} display="grid" gridTemplateColumns="3fr 2fr" gap={1.5}>
         {documentsOf(application).map((photo) => <PhotoViewer key={photo.src} {...photo} height="100%" />)}
       </Box>
     </>

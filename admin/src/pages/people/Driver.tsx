@@ -31,13 +31,13 @@ const Driver = (): ReactNode => {
           <>
             <StatusAlert driver={driver} />
             <DriverStats driver={driver} />
-            <Box flex={1} display="grid" gridTemplateColumns={{ xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 320px' }} gap={2}>
+            <Stack flex={1} direction="row" flexWrap="wrap-reverse" gap={2}>
               <DriverHistory id={id} />
-              <Stack gap={2}>
+              <Box flex="1 1 300px" display="grid" gridTemplateColumns="repeat(auto-fit, minmax(300px, 1fr))" alignContent="start" gap={2}>
                 <DriverDetails driver={driver} />
                 <Wallet driver={driver} />
-              </Stack>
-            </Box>
+              </Box>
+            </Stack>
           </>
         )}
       </Loaded>

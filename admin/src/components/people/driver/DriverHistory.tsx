@@ -34,7 +34,7 @@ const DriverHistory = ({ id }: { id: string }): ReactNode => {
   const [filters, setFilters] = useFilters()
   const tab = filters.tab === 'bonuses' ? 'bonuses' : 'rentals'
   return (
-    <Panel sx={{ pt: 0.5 }}>
+    <Panel sx={{ flex: '3 1 760px', pt: 0.5 }}>
       <Tabs value={tab} onChange={(_, chosen) => setFilters({ tab: chosen })}>
         <Tab value="rentals" label={strings.RENTALS} />
         <Tab value="bonuses" label={strings.BONUSES} />

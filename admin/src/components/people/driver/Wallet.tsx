@@ -1,3 +1,4 @@
+import { cardExpiry, cardName } from '@hvilina/format'
 import type { DriverFile } from '@hvilina/types'
 import ConfirmationNumberOutlined from '@mui/icons-material/ConfirmationNumberOutlined'
 import CreditCardOutlined from '@mui/icons-material/CreditCardOutlined'
@@ -29,8 +30,8 @@ const Wallet = ({ driver: { cards, passes } }: { driver: DriverFile }): ReactNod
         <Holding
           key={card.id}
           icon={<CreditCardOutlined color="primary" />}
-          name={`${card.brand} ${card.last4}`}
-          until={`${String(card.expMonth).padStart(2, '0')}/${card.expYear}`}
+          name={cardName(card)}
+          until={cardExpiry(card)}
           chip={card.isDefault && <StatusChip tone="brand" label={strings.DEFAULT_CARD} />}
         />
       ))}
