@@ -1,8 +1,11 @@
-import type { Insertable } from 'kysely'
-import type { Db, Tables } from '../database'
+import type { Db } from '../database'
 import type { DocumentKind } from './tables'
 
-export const insert = (db: Db, photo: Insertable<Tables['photos']>): Promise<unknown> => db.insertInto('photos').values(photo).execute()
+/** The photo has no user if the account is gone by now. */
+export const insert = (db: Db, id: string, userId: string, createdAt: Date): Promise<unknown> => db
+  .insertInto('photos')
+  .values({ id, createdAt, userId: db.selectFrom('users').select('id').where('id', '=', userId).forKeyShare() })
+  .execute()
 
 interface PhotoUse {
   userId: string | null

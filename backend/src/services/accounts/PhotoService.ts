@@ -19,7 +19,7 @@ export const upload = async (ctx: Context, userId: string, file: Buffer): Promis
   const jpeg = await cleanPhoto(file)
   const id = newId()
   // The row comes first, so that the store never holds a file which no sweep knows of.
-  await photoModel.insert(ctx.db, { id, userId, createdAt: ctx.clock.now() })
+  await photoModel.insert(ctx.db, id, userId, ctx.clock.now())
   await ctx.photos.put(id, jpeg).catch(refuseAsUnavailable(ctx))
   if (!await photoModel.find(ctx.db, id).then((photo) => photo?.userId)) {
     // The account was deleted meanwhile, and its sweep may have come before the file.

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import { plateKey, wallTime } from '@hvilina/format'
 import { applicationFaults, LIMITS } from '@hvilina/rules'
 import type { Application, PersonalDetails, User } from '@hvilina/types'
@@ -35,22 +36,25 @@ const replaceDocuments = async ({ db }: Tx, userId: string, { licencePhotoId, se
 /** Puts the user in the queue, also one who is approved and changes their details. A blocked licence brings its block along. */
 export const submit = async (ctx: Context, userId: string, application: Application): Promise<User> => {
   refuseIneligible(ctx, application)
-  const licence = sealLicence(ctx, tidy(application.licenceNumber).toUpperCase())
+  const { birthDate, licenceIssued } = application
+  const { licenceSealed, licenceHash } = sealLicence(ctx, tidy(application.licenceNumber).toUpperCase())
+  const details = { fullName: tidy(application.fullName), birthDate, licenceHash, licenceIssued }
 
   return inTransaction(ctx, async (tx) => {
     const user = orNotFound(await userModel.lock(tx.db, userId))
     if (user.status === 'blocked') {
       throw new AppError('user_blocked')
     }
+    if (user.status === 'approved' && isDeepStrictEqual({ ...user, ...details }, { ...user })) {
+      return AccountService.toUser(tx, user)
+    }
     await AccountService.refuseDuringRental(tx, userId)
     await replaceDocuments(tx, userId, application)
-    const { blocked } = await licenceModel.find(tx.db, licence.licenceHash)
+    const { blocked } = await licenceModel.find(tx.db, licenceHash)
     return AccountService.toUser(tx, await userModel.update(tx.db, userId, {
-      ...licence,
+      ...details,
       ...(blocked ? { status: 'blocked', statusBeforeBlock: 'pending' } : { status: 'pending' }),
-      fullName: tidy(application.fullName),
-      birthDate: application.birthDate,
-      licenceIssued: application.licenceIssued,
+      licenceSealed,
       rejectReason: null,
       revision: user.revision + 1,
       // A correction keeps its place in the queue.
