@@ -14,6 +14,7 @@ const settingsSchema = z.object({
   DEV_APP_PORT: port(8081),
   DEV_OFFICE_PORT: port(3001),
   DEV_SEED: z.enum(['full', 'minimal']).default('full'),
+  DEV_LAN_ADDRESS: z.ipv4().optional(),
   CITY_DIR: z.string().optional(),
 })
 

@@ -1,12 +1,11 @@
 import { once } from 'node:events'
 import path from 'node:path'
 import { OFFICE_BASE } from '@hvilina/types'
-import { lanNetwork } from 'lan-network'
 import { type DevSettings, ROOT } from '../settings'
 import { type Stack, startStack } from '../stack/startStack'
 import StartError from '../StartError'
 import { TEST_DRIVERS } from '../testLogins'
-import { type PortSetting, preflight } from './preflight'
+import { findLanAddress, type PortSetting, preflight } from './preflight'
 import { runTool, type ToolRun } from './tools'
 
 /** Where the app runs, if anywhere. */
@@ -15,6 +14,7 @@ export type Mode = 'browser' | 'phone' | 'backend'
 const BACKEND_PORTS: PortSetting[] = ['PORT', 'DEV_CONSOLE_PORT']
 
 const bundlersOf = ({ DEV_APP_PORT, DEV_OFFICE_PORT }: DevSettings, mode: Mode, { backend, consoleUrl }: Stack): ToolRun[] => {
+  const { hostname } = new URL(backend.ctx.config.publicUrl)
   const metro = (folder: string, flags: string[], env: NodeJS.ProcessEnv): ToolRun =>
     ({ tool: 'expo', folder, args: ['start', '--port', DEV_APP_PORT, ...flags], env })
   const office: ToolRun = {
@@ -25,7 +25,7 @@ const bundlersOf = ({ DEV_APP_PORT, DEV_OFFICE_PORT }: DevSettings, mode: Mode, 
   }
   return {
     browser: [office, metro('dev/browser', ['--web', '--localhost'], { EXPO_PUBLIC_CONSOLE_URL: consoleUrl })],
-    phone: [office, metro('dev/phone', ['--dev-client', '--lan'], { PORT: String(backend.port) })],
+    phone: [office, metro('dev/phone', ['--dev-client', '--lan'], { PORT: String(backend.port), REACT_NATIVE_PACKAGER_HOSTNAME: hostname })],
     backend: [],
   }[mode]
 }
@@ -41,7 +41,7 @@ const interrupted = (): Promise<unknown> => new Promise((resolve) => process.on(
 /** Runs the dev stack until it is interrupted or a bundler ends. */
 export const launch = async (settings: DevSettings, mode: Mode): Promise<void> => {
   await preflight(settings, mode === 'backend' ? BACKEND_PORTS : [...BACKEND_PORTS, 'DEV_APP_PORT', 'DEV_OFFICE_PORT'])
-  const lanAddress = mode === 'phone' ? (await lanNetwork()).address : undefined
+  const lanAddress = mode === 'phone' ? settings.DEV_LAN_ADDRESS ?? findLanAddress() : undefined
   const links = mode === 'backend'
     ? {}
     : { app: `http://${lanAddress ?? 'localhost'}:${settings.DEV_APP_PORT}`, office: `http://localhost:${settings.DEV_OFFICE_PORT}${OFFICE_BASE}` }

@@ -1,4 +1,5 @@
 import { createServer } from 'node:net'
+import { networkInterfaces } from 'node:os'
 import listen from '@hvilina/backend/utils/listen'
 import type { DevSettings } from '../settings'
 import { createDatabaseIfMissing } from '../standins/database'
@@ -27,4 +28,12 @@ export const preflight = async (settings: DevSettings, ports: PortSetting[]): Pr
     await checkPort(name, settings[name])
   }
   await checkDatabase(settings.DATABASE_URL)
+}
+
+export const findLanAddress = (): string => {
+  const link = Object.values(networkInterfaces()).flat().find((candidate) => candidate?.family === 'IPv4' && !candidate.internal)
+  if (!link) {
+    throw new StartError('This machine is on no network: join the one that the phone is on.')
+  }
+  return link.address
 }

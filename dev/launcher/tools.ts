@@ -7,7 +7,7 @@ const TOOLS = {
     script: 'node_modules/expo/bin/cli',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', BROWSER: 'none' },
   },
-  vite: { script: 'node_modules/vite/bin/vite.js', env: {} },
+  vite: { script: 'node_modules/vite/bin/vite.js', env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' } },
 }
 
 export interface ToolRun {

@@ -3,13 +3,6 @@ import useHandset from '../useHandset'
 
 const hasPermission = async (): Promise<boolean> => useHandset.getState().locationAllowed
 
-// A phone's permissions change in its settings, so the app learns of it on coming back to the front.
-useHandset.subscribe((now, before) => {
-  if (now.locationAllowed !== before.locationAllowed || now.cameraAllowed !== before.cameraAllowed) {
-    document.dispatchEvent(new Event('visibilitychange'))
-  }
-})
-
 const position: Position = {
   requestPermission: hasPermission,
   hasPermission,

@@ -1,4 +1,4 @@
-:root { --desk: color-mix(in srgb, var(--page) 93%, black); }
+:root { --desk: color-mix(in srgb, var(--page) 92%, rgb(0 10 60)); }
 
 body:has(> .panel) { max-width: 860px; margin: 0 auto; background: var(--desk); }
 

@@ -29,7 +29,7 @@ export const createMap = (container: HTMLElement, { centre, zoom, interactive = 
     maxZoom: 19,
     zoomSnap: 0.25,
     zoomControl: false,
-    renderer: L.canvas({ padding: 0.5, tolerance: 4 }),
+    renderer: L.svg({ padding: 0.5 }),
     dragging: interactive,
     keyboard: interactive,
     boxZoom: interactive,
@@ -50,7 +50,9 @@ export const createMap = (container: HTMLElement, { centre, zoom, interactive = 
 /** Brings all the points into view. With none, the view stays. */
 export const fitPoints = (map: L.Map, points: Point[], { top, right, bottom, left }: Insets = MARGIN): void => {
   if (points.length > 0) {
-    map.fitBounds(L.latLngBounds(points), { paddingTopLeft: [left, top], paddingBottomRight: [right, bottom], maxZoom: CLOSEST_FIT_ZOOM })
+    map.fitBounds(L.latLngBounds(points), {
+      paddingTopLeft: [left, top], paddingBottomRight: [right, bottom], maxZoom: CLOSEST_FIT_ZOOM, animate: false,
+    })
   }
 }
 
