@@ -34,7 +34,8 @@ export const remember = async (rental: Rental): Promise<void> => {
   // A poll that left before the action would bring the old state back.
   await queryClient.cancelQueries({ queryKey })
   const known = lastKnown()
-  if (known && known.serverTime > serverTime) {
+  // Nothing is known once the driver has signed out, and then nothing may be kept.
+  if (!known || known.serverTime > serverTime) {
     return refresh(rentalApi.current)
   }
   if (!isActive(state)) {

@@ -6,7 +6,7 @@ import useT from '@/hooks/useT'
 const ProblemButton = (): ReactElement => {
   const t = useT()
   const { navigate } = useAppNavigation()
-  return <Button kind="text" label={t('ride.problem.title')} onPress={() => navigate('Problem')} />
+  return <Button kind="text" label={t('ride.problem.open')} onPress={() => navigate('Problem')} />
 }
 
 export default ProblemButton

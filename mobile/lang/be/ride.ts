@@ -32,7 +32,7 @@ const ride: Translation<typeof en> = {
   },
   booking: {
     arrive: 'Я каля машыны',
-    tooFar: 'Да машыны %{distance}. Падыдзіце хаця б на %{limit}.',
+    tooFar: 'Да машыны %{distance}. Падыдзіце на %{limit}.',
     locating: 'Вызначаем, дзе вы…',
     notLocated: 'Не ўдаецца вызначыць, дзе вы. Выйдзіце на адкрытае месца і паўтарыце або папрасіце падтрымку прапусціць праверку.',
     locationOff: 'Дазвольце геалакацыю ў наладах: так мы зразумеем, што вы каля машыны.',
@@ -98,7 +98,7 @@ const ride: Translation<typeof en> = {
     fuel: 'Паліва: %{percent}%, хопіць на %{range}',
     rate: '%{rate} за хвіліну',
     distance: 'пройдзена %{distance}',
-    insurance: '+%{rate} за хвіліну да канца паездкі',
+    insurance: '+%{rate}/хв да завяршэння',
   },
   allowance: {
     daily: {
@@ -121,8 +121,8 @@ const ride: Translation<typeof en> = {
     },
   },
   finish: {
-    here: 'Тут можна завяршыць',
-    outside_zone: 'Да зоны завяршэння %{distance}',
+    here: 'Можна завяршыць',
+    outside_zone: '%{distance} да зоны завяршэння',
     no_parking: 'Стаяць нельга: яшчэ %{distance}',
   },
   end: {
@@ -138,6 +138,7 @@ const ride: Translation<typeof en> = {
   },
   problem: {
     title: 'Паведаміць пра праблему',
+    open: 'Ёсць праблема',
     what: 'Што не так?',
     kinds: { dirty: 'Машына брудная', damaged: 'Машына пашкоджана', wont_start: 'Не заводзіцца', not_there: 'Машыны няма на месцы' },
     note: 'Падрабязнасці (неабавязкова)',
@@ -157,9 +158,8 @@ const ride: Translation<typeof en> = {
   },
   refuel: {
     title: 'Запраўка',
-    low: 'Мала паліва. Запраўка за наш кошт.',
-    lowWithBonus: 'Мала паліва. Запраўка за наш кошт, а вам — %{bonus} бонусамі.',
-    how: 'Як заправіцца',
+    low: 'Мала паліва',
+    earn: 'Запраўцеся за наш кошт і атрымайце %{bonus} бонусамі.',
     free: 'Для вас гэта бясплатна',
     onUs: 'Плаціць паліўная картка машыны.',
     bonus: 'Даліце ад %{rise}% бака і атрымайце %{bonus} бонусамі — адзін раз за паездку.',
@@ -175,7 +175,6 @@ const ride: Translation<typeof en> = {
     showPin: 'Паказаць ПІН-код',
     pin: 'ПІН-код паліўнай карткі',
   },
-  charge: { free: 'Без аплаты', pending: 'Ідзе аплата…', paid: 'Аплачана', failed: 'Спрабуем іншую картку', debt: 'Не аплачана' },
   summary: {
     finished: 'Паездка завершана',
     cancelled: 'Бронь скасавана',

@@ -135,6 +135,7 @@ const ride = {
   },
   problem: {
     title: 'Report a problem',
+    open: 'Report a problem',
     what: 'What is wrong?',
     kinds: { dirty: 'The car is dirty', damaged: 'The car is damaged', wont_start: 'It won’t start', not_there: 'It isn’t there' },
     note: 'Details (optional)',
@@ -154,9 +155,8 @@ const ride = {
   },
   refuel: {
     title: 'Refuelling',
-    low: 'Fuel is low. Refuelling is on us.',
-    lowWithBonus: 'Fuel is low. Refuelling is on us, and earns you %{bonus} in bonuses.',
-    how: 'How to refuel',
+    low: 'Fuel is low',
+    earn: 'Refuel on us, and earn %{bonus} in bonuses.',
     free: 'It costs you nothing',
     onUs: 'The car’s own fuel card pays.',
     bonus: 'Add %{rise}% of a tank or more, and you get %{bonus} in bonuses, once a trip.',
@@ -172,7 +172,6 @@ const ride = {
     showPin: 'Show the PIN',
     pin: 'Fuel card PIN',
   },
-  charge: { free: 'Nothing to pay', pending: 'Paying…', paid: 'Paid', failed: 'Trying another card', debt: 'Not paid' },
   summary: {
     finished: 'Trip ended',
     cancelled: 'Booking cancelled',

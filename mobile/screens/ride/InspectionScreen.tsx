@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
-import CarHeading from '@/components/car/CarHeading'
 import Screen from '@/components/layout/Screen'
 import CancelButton from '@/components/ride/booking/CancelButton'
 import CommandButton from '@/components/ride/CommandButton'
+import ConnectionNotice from '@/components/ride/ConnectionNotice'
 import HelpButton from '@/components/ride/HelpButton'
 import KnownDamage from '@/components/ride/inspection/KnownDamage'
 import NewDamage from '@/components/ride/inspection/NewDamage'
+import ReadyCard from '@/components/ride/inspection/ReadyCard'
 import SendInspectionButton from '@/components/ride/inspection/SendInspectionButton'
 import SidePhotos from '@/components/ride/inspection/SidePhotos'
 import WaitingNote from '@/components/ride/inspection/WaitingNote'
@@ -13,10 +14,8 @@ import ProblemButton from '@/components/ride/ProblemButton'
 import SetbackNotice from '@/components/ride/SetbackNotice'
 import TextButtons from '@/components/ride/TextButtons'
 import Banner from '@/components/ui/Banner'
-import Card from '@/components/ui/Card'
 import Text from '@/components/ui/Text'
 import useCarCommands from '@/hooks/ride/useCarCommands'
-import useFormat from '@/hooks/useFormat'
 import useOnline from '@/hooks/useOnline'
 import useT from '@/hooks/useT'
 import type { RentalProps } from '@/models/ride/activeRental'
@@ -29,23 +28,6 @@ const Checklist = ({ rental }: RentalProps): ReactElement => {
       <SidePhotos rentalId={rental.id} />
       <KnownDamage rentalId={rental.id} />
       <NewDamage rentalId={rental.id} />
-    </>
-  )
-}
-
-/** The car and the price that Unlock commits to. */
-const Commitment = ({ rental }: RentalProps): ReactElement => {
-  const t = useT()
-  const { kind, fix, dailyPrice, driveRate } = rental.terms
-  const price = useFormat().price(fix?.price ?? (kind === 'daily' ? dailyPrice : null) ?? driveRate)
-  const tariff = kind === 'minute' && rental.passMinutes > 0 ? 'pass' : kind
-  return (
-    <>
-      <Card>
-        <CarHeading car={rental.car} />
-        <Text>{t(`ride.inspection.starts.${tariff}`, { price })}</Text>
-      </Card>
-      <WaitingNote rental={rental} />
     </>
   )
 }
@@ -69,9 +51,10 @@ const InspectionScreen = ({ rental }: RentalProps): ReactElement => {
   )
   return (
     <Screen title={t('ride.inspection.title')} action={<HelpButton kind="plain" />} footer={footer}>
+      {online && <ConnectionNotice />}
       <SetbackNotice commands={commands} />
       {inspected && !commands.setback && <Banner tone="success" title={t('ride.inspection.sent')} text={t('ride.inspection.sentText')} />}
-      {inspected ? <Commitment rental={rental} /> : <Checklist rental={rental} />}
+      {inspected ? <ReadyCard rental={rental} /> : <Checklist rental={rental} />}
       <TextButtons>
         <CancelButton rental={rental} />
         <ProblemButton />

@@ -17,8 +17,9 @@ import useT from '@/hooks/useT'
 import { isEarly, type RentalProps } from '@/models/ride/activeRental'
 import { call } from '@/services/apiClient'
 import * as RentalService from '@/services/RentalService'
+import { serverNow } from '@/services/serverClock'
 import { useKeptPhoto } from '@/stores/photoStore'
-import { editDraft, forgetDraft, photoSlotOf, useDraft } from '@/stores/rentalDraftStore'
+import { editDraft, photoSlotOf, useDraft } from '@/stores/rentalDraftStore'
 import * as toast from '@/utils/toast'
 
 /** What sending the report will do to the rental and its price. */
@@ -43,14 +44,15 @@ const ProblemScreen = ({ rental }: RentalProps): ReactElement => {
   const report = useMutation({
     mutationFn: (kind: ProblemKind) => RentalService.settle(
       call(rentalApi.reportProblem, { params: { id }, body: { kind, note: problemNote.trim() || null, photoId: photo?.id } }),
-      (current) => current === null || (!rental.problem && current.problem !== null),
+      (current) => current === null || current.problem !== null,
     ),
     onSuccess: () => {
       // A booking is cancelled by its report, and its summary follows by itself.
       if (isTrip(state)) {
-        toast.success(t('ride.problem.sent'))
         popTo('Rental')
-        forgetDraft(id)
+      }
+      if (!isEarly(rental, serverNow())) {
+        toast.success(t('ride.problem.sent'))
       }
     },
     onError: toast.failure,

@@ -1,8 +1,10 @@
-import { formatPlate } from '@hvilina/format'
 import { HOUR_MS } from '@hvilina/rules'
 import type { Rental } from '@hvilina/types'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { type ReactElement, useEffect } from 'react'
+import Adjustments from '@/components/billing/Adjustments'
+import BillLines from '@/components/billing/BillLines'
+import DebtBanner from '@/components/billing/DebtBanner'
 import QueryView from '@/components/layout/QueryView'
 import Screen from '@/components/layout/Screen'
 import HelpButton from '@/components/ride/HelpButton'
@@ -10,16 +12,15 @@ import ClosingNotes from '@/components/ride/summary/ClosingNotes'
 import OtherCar from '@/components/ride/summary/OtherCar'
 import Outcome from '@/components/ride/summary/Outcome'
 import RatingCard from '@/components/ride/summary/RatingCard'
+import Reference from '@/components/ride/summary/Reference'
 import TrackPicture from '@/components/ride/summary/TrackPicture'
-import TextButtons from '@/components/ride/TextButtons'
 import Button from '@/components/ui/Button'
-import Text from '@/components/ui/Text'
+import Card from '@/components/ui/Card'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useAnnouncement from '@/hooks/ride/useAnnouncement'
 import useClosedRental from '@/hooks/ride/useClosedRental'
 import useRatingForm from '@/hooks/ride/useRatingForm'
 import useCurrentRental from '@/hooks/useCurrentRental'
-import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
 import { serverNow } from '@/services/serverClock'
 
@@ -29,38 +30,27 @@ const isLeftWithoutCar = ({ problem, endedAt }: Rental): boolean =>
 
 const Summary = ({ rental }: { rental: Rental }): ReactElement => {
   const t = useT()
-  const format = useFormat()
-  const { navigate, goBack } = useAppNavigation()
-  const { id: rentalId, number, car, bookedAt, payment } = rental
+  const { goBack } = useAppNavigation()
   const driven = rental.state === 'finished'
   const title = t(driven ? 'ride.summary.finished' : 'ride.summary.cancelled')
   const rating = useRatingForm(rental)
   const commentUnsent = rating.comment.trim() !== '' && !rating.saved
   useAnnouncement(title)
 
-  const footer = (
-    <>
-      <TextButtons>
-        {payment?.receiptNumber && <Button kind="text" label={t('ride.summary.receipt')} onPress={() => navigate('Receipt', { rentalId })} />}
-        {(driven || rental.costTotal > 0) && (
-          <Button kind="text" label={t('ride.summary.dispute')} onPress={() => navigate('Dispute', { rentalId })} />
-        )}
-      </TextButtons>
-      <Button label={t('common.done')} busy={commentUnsent && rating.sending} onPress={commentUnsent ? () => rating.send(goBack) : goBack} />
-    </>
+  const done = (
+    <Button label={t('common.done')} busy={commentUnsent && rating.sending} onPress={commentUnsent ? () => rating.send(goBack) : goBack} />
   )
   return (
-    <Screen title={title} action={<HelpButton kind="plain" />} footer={footer}>
+    <Screen title={title} action={<HelpButton kind="plain" />} footer={done}>
       {driven && <TrackPicture rental={rental} />}
       <Outcome rental={rental} />
+      <DebtBanner />
       <ClosingNotes rental={rental} />
       {isLeftWithoutCar(rental) && <OtherCar rental={rental} />}
+      <Card><BillLines {...rental} /></Card>
+      {rental.payment && <Adjustments payment={rental.payment} />}
       {driven && <RatingCard form={rating} />}
-      <Text variant="caption" align="center">
-        {car.model} · {formatPlate(car.plate)}
-        {'\n'}
-        {t('ride.number', { number })} · {format.dateTime(bookedAt)}
-      </Text>
+      <Reference rental={rental} />
     </Screen>
   )
 }

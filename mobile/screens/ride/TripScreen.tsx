@@ -5,6 +5,7 @@ import SetbackNotice from '@/components/ride/SetbackNotice'
 import CarControls from '@/components/ride/trip/CarControls'
 import EndButton from '@/components/ride/trip/EndButton'
 import FinishChip from '@/components/ride/trip/FinishChip'
+import RefuelRow from '@/components/ride/trip/RefuelRow'
 import TripHeading from '@/components/ride/trip/TripHeading'
 import TripInsurance from '@/components/ride/trip/TripInsurance'
 import TripMeter from '@/components/ride/trip/TripMeter'
@@ -32,6 +33,12 @@ const TripScreen = ({ rental }: RentalProps): ReactElement => {
     <RentalLayout
       map={{ camera, track, destination, position, car: { ...car, ...live }, route: position && [position, live] }}
       chip={<FinishChip car={live} />}
+      notices={(
+        <>
+          <SetbackNotice commands={commands} metered />
+          <TripNotices rental={rental} />
+        </>
+      )}
       footer={(
         <>
           <EndButton rental={rental} commands={commands} />
@@ -39,11 +46,10 @@ const TripScreen = ({ rental }: RentalProps): ReactElement => {
         </>
       )}
     >
-      <SetbackNotice commands={commands} metered />
-      <TripNotices rental={rental} />
       <TripHeading rental={rental} />
       <TripMeter rental={rental} />
       <CarControls rental={rental} commands={commands} />
+      <RefuelRow rental={rental} />
       <TripInsurance rental={rental} />
     </RentalLayout>
   )

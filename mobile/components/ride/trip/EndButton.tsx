@@ -6,7 +6,7 @@ import useFormat from '@/hooks/useFormat'
 import useNow from '@/hooks/useNow'
 import useT from '@/hooks/useT'
 import type { RentalProps } from '@/models/ride/activeRental'
-import { type EndWarning, endWarningOf } from '@/models/ride/endWarning'
+import { costOfEnding, type EndWarning, endWarningOf } from '@/models/ride/ending'
 import { serverNow } from '@/services/serverClock'
 import CommandButton from '../CommandButton'
 
@@ -14,10 +14,12 @@ import CommandButton from '../CommandButton'
 const EndDialog = ({ rental, ...answers }: RentalProps & { onConfirm: () => void, onCancel: () => void }): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const warning = endWarningOf(rental, useNow())
+  const now = useNow()
+  const warning = endWarningOf(rental, now)
+  const cost = format.money(costOfEnding(rental, now))
   const textOf = (about: EndWarning): string => (about.kind === 'offPin'
-    ? t('ride.end.offPin', { distance: format.distance(about.metres), cost: format.money(about.cost) })
-    : t('ride.end.dayLeft', { left: format.duration(startedMinutes(about.leftMs)), cost: format.money(about.cost) }))
+    ? t('ride.end.offPin', { distance: format.distance(about.metres), cost })
+    : t('ride.end.dayLeft', { left: format.duration(startedMinutes(about.leftMs)), cost }))
   return (
     <Dialog
       title={t('ride.end.title')}

@@ -1,7 +1,7 @@
 import { stopwatch } from '@hvilina/format'
-import { billOf, tripMs } from '@hvilina/rules'
+import { billOf, HOUR_MS, tripMs } from '@hvilina/rules'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import useFormat from '@/hooks/useFormat'
@@ -16,6 +16,8 @@ const TripMeter = ({ rental }: RentalProps): ReactElement => {
   const t = useT()
   const format = useFormat()
   const now = useNow()
+  const elapsedMs = tripMs(rental.events, now)
+  const figures = elapsedMs >= HOUR_MS && styles.longFigures
   const allowance = allowanceOf(rental, now)
   const parked = rental.state === 'parked'
   const covered = allowance && allowance.leftMs > 0 && !(allowance.kind === 'pass' && parked)
@@ -24,8 +26,8 @@ const TripMeter = ({ rental }: RentalProps): ReactElement => {
     <>
       <View>
         <Row spread wrap gap={0}>
-          <Text variant="display" role="timer">{stopwatch(tripMs(rental.events, now))}</Text>
-          <Text variant="display">{format.money(billOf(rental, now).costTotal)}</Text>
+          <Text variant="display" role="timer" style={figures}>{stopwatch(elapsedMs)}</Text>
+          <Text variant="display" style={figures}>{format.money(billOf(rental, now).costTotal)}</Text>
         </Row>
         <Row spread>
           <Text variant="caption">{covered ? t(`ride.allowance.${allowance.kind}.name`) : t('ride.trip.rate', { rate })}</Text>
@@ -36,5 +38,9 @@ const TripMeter = ({ rental }: RentalProps): ReactElement => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  longFigures: { fontSize: 30 },
+})
 
 export default TripMeter

@@ -1,49 +1,29 @@
-import { billOf, LIMITS } from '@hvilina/rules'
 import type { ReactElement } from 'react'
 import Banner from '@/components/ui/Banner'
-import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
-import { needsFuel, type RentalProps } from '@/models/ride/activeRental'
+import type { RentalProps } from '@/models/ride/activeRental'
+import { costOfEnding } from '@/models/ride/ending'
 
-/** What the service offers on this trip right now: the fair meter, a free end after a problem, and fuel. */
+/** Where ending will cost less than the meter shows: after an unanswered End, and after a problem. */
 const TripNotices = ({ rental }: RentalProps): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const { navigate } = useAppNavigation()
-  const { unansweredEndAt, problem, refuelled, live } = rental
-  const bonus = format.price(LIMITS.refuelBonus)
+  const { unansweredEndAt, problem } = rental
   return (
     <>
       {unansweredEndAt !== null && (
         <Banner
           icon="scale-balance"
           title={t('ride.fairMeter.title', { time: format.time(unansweredEndAt) })}
-          text={t('ride.fairMeter.text', { cost: format.money(billOf(rental, Date.parse(unansweredEndAt)).costTotal) })}
+          text={t('ride.fairMeter.text', { cost: format.money(costOfEnding(rental, Date.parse(unansweredEndAt))) })}
         />
       )}
-      {problem?.endBy && problem.outcome !== 'noted' && (
+      {unansweredEndAt === null && problem?.endBy && problem.outcome !== 'noted' && (
         <Banner
           tone="success"
           title={t('ride.problem.endBy', { time: format.time(problem.endBy) })}
           text={t(`ride.problem.ifEnded.${problem.outcome}`)}
-        />
-      )}
-      {needsFuel(rental) && (
-        <Banner
-          tone="warning"
-          icon="gas-station"
-          text={refuelled ? t('ride.refuel.low') : t('ride.refuel.lowWithBonus', { bonus })}
-          action={{ label: t('ride.refuel.how'), onPress: () => navigate('Refuel') }}
-        />
-      )}
-      {/* The tank reads full before the driver has paid at the till. */}
-      {refuelled && live.ignitionOff && !needsFuel(rental) && (
-        <Banner
-          tone="success"
-          icon="gas-station"
-          text={t('ride.refuel.rewarded', { bonus })}
-          action={{ label: t('ride.refuel.pin'), onPress: () => navigate('Refuel') }}
         />
       )}
     </>
