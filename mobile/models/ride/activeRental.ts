@@ -1,8 +1,11 @@
 import { LIMITS, MINUTE_MS, tripMs } from '@hvilina/rules'
-import type { Point, Rental } from '@hvilina/types'
+import type { Bill, Point, Rental } from '@hvilina/types'
 
-/** A booking or a trip. It has no `serverTime`, so a poll that brings no news leaves it the same object and redraws nothing. */
-export interface ActiveRental extends Omit<Rental, 'serverTime' | 'live'> {
+/**
+ * A booking or a trip, less what time alone changes: the phone works the bill out by itself.
+ * A poll that brings no news so leaves it the same object, and redraws nothing.
+ */
+export interface ActiveRental extends Omit<Rental, keyof Bill | 'serverTime' | 'live'> {
   live: NonNullable<Rental['live']>
 }
 
@@ -10,7 +13,10 @@ export interface RentalProps {
   rental: ActiveRental
 }
 
-export const toActive = ({ serverTime, live, ...rental }: Rental): ActiveRental | null => live && { ...rental, live }
+export const toActive = (rental: Rental): ActiveRental | null => {
+  const { driveMin, parkMin, waitPaidMin, passMinUsed, lines, costTotal, serverTime, live, ...facts } = rental
+  return live && { ...facts, live }
+}
 
 /** Where a Fix trip was quoted to; null on the other tariffs. */
 export const pinOf = ({ fixDestLat: lat, fixDestLng: lng }: ActiveRental): Point | null =>
