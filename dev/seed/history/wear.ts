@@ -1,18 +1,22 @@
 import type { Tables } from '@hvilina/backend/models/database'
 import type { CarRow } from '@hvilina/backend/models/fleet/tables'
 import type { Context } from '@hvilina/backend/services/context'
+import * as CarCareService from '@hvilina/backend/services/upkeep/CarCareService'
 import newId from '@hvilina/backend/utils/newId'
 import { DAY_MS, MINUTE_MS } from '@hvilina/rules'
 import type { Updateable } from 'kysely'
 import { isNearTestDriver } from '../../city/landmarks'
 import { DEAD_UNIT } from '../../fleet/enlistCars'
 import type { Random } from '../../random'
+import { TEST_OPERATORS } from '../../testLogins'
 import { HISTORY_DAYS } from './timetable'
 
 const MARKS = [
   'Scratch on the rear bumper', 'Chip in the windscreen', 'Scuffed front right wheel', 'Small dent in the driver\'s door',
   'Scratch on the left mirror', 'Stone chips on the bonnet',
 ]
+
+const SERVICE_JOBS = ['Oil change', 'New tyres', 'Valeting', 'Brake pads', 'Yearly inspection', 'Windscreen repair', 'Bumper paint']
 
 const addDamage = async ({ db, clock }: Context, cars: CarRow[], random: Random): Promise<unknown> => {
   const known = cars.filter((car) => random.chance(isNearTestDriver(car) ? 0.8 : 0.3)).flatMap(({ id: carId }) => {
@@ -33,14 +37,18 @@ const addFaults = ({ db, clock }: Context, cars: CarRow[]): Promise<unknown> => 
     { reportedMs, locked: false },
     { fuelPct: 8 },
     { fuelPct: 6 },
-    ...Array(9).fill({ hold: 'staff' }),
   ]
-  const faulty = cars.filter((car) => !isNearTestDriver(car)).slice(-faults.length)
+  const faulty = cars.slice(-faults.length)
   return Promise.all(faulty.map(({ id }, index) => db.updateTable('cars').set({ ...faults[index] }).where('id', '=', id).execute()))
 }
 
-/** Marks on the bodywork, and a few cars that need attention. */
-const addWear = (ctx: Context, cars: CarRow[], random: Random): Promise<unknown> =>
-  Promise.all([addDamage(ctx, cars, random), addFaults(ctx, cars)])
+const sendToService = (ctx: Context, cars: CarRow[]): Promise<unknown> => Promise.all(cars.slice(0, SERVICE_JOBS.length)
+  .map(({ id }, index) => CarCareService.hold(ctx, TEST_OPERATORS.fleet, id, { hold: 'staff', reason: String(SERVICE_JOBS[index]) })))
+
+/** Marks on the bodywork, a few cars at the workshop, and a few that need attention. */
+const addWear = (ctx: Context, cars: CarRow[], random: Random): Promise<unknown> => {
+  const remote = cars.filter((car) => !isNearTestDriver(car))
+  return Promise.all([addDamage(ctx, cars, random), sendToService(ctx, remote), addFaults(ctx, remote)])
+}
 
 export default addWear
