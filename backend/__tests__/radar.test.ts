@@ -17,8 +17,8 @@ const startRadar = async (point, carClass = 'economy') => {
   return driver
 }
 
-const matchesOf = ({ user }) =>
-  world.db.selectFrom('notices').select(['carId', 'blanks']).where('userId', '=', user.id).where('kind', '=', 'radar_match').execute()
+const matchesOf = (driver) =>
+  world.db.selectFrom('notices').select(['carId', 'blanks']).where('userId', '=', driver.id).where('kind', '=', 'radar_match').execute()
 
 test('a radar passes over other classes, cars in service and cars past 500 m, and tells once of the car that fits', async () => {
   const home = newStreet()

@@ -60,7 +60,7 @@ const CarSheet = ({ chosen: { car, gone }, fleet, screenHeight }: CarSheetProps)
         handleComponent={Handle}
         onClose={close}
       >
-        <BottomSheetView onLayout={({ nativeEvent }) => coverMap(nativeEvent.layout.height)}>
+        <BottomSheetView onLayout={({ nativeEvent }) => coverMap(nativeEvent.layout.height && nativeEvent.layout.height + HANDLE_HEIGHT)}>
           <View role="dialog" aria-label={t('car.sheet')} style={{ maxHeight, paddingBottom: bottom }}>
             {car ? <CarPages key={car.id} car={car} gone={gone} fleet={fleet} /> : unknown}
           </View>

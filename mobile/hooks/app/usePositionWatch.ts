@@ -1,16 +1,23 @@
 import { useEffect } from 'react'
+import { AppState } from 'react-native'
 import useAdapters from '@/hooks/useAdapters'
 import { follow } from '@/stores/positionStore'
-import useForeground from './useForeground'
 
-/** Follows the user while the app is in view. Coming back from the settings picks up a permission given there. */
+/** Follows the user while the app is in view. Each return to it starts anew, and so picks up what was changed in the settings. */
 const usePositionWatch = (): void => {
   const { position } = useAdapters()
-  const foreground = useForeground()
   useEffect(() => {
-    const following = foreground ? follow(position) : null
-    return () => void following?.then((stop) => stop?.())
-  }, [position, foreground])
+    let following: ReturnType<typeof follow> | null = follow(position)
+    const stopFollowing = (): void => void following?.then((stop) => stop?.())
+    const subscription = AppState.addEventListener('change', (state) => {
+      stopFollowing()
+      following = state === 'active' ? follow(position) : null
+    })
+    return () => {
+      subscription.remove()
+      stopFollowing()
+    }
+  }, [position])
 }
 
 export default usePositionWatch

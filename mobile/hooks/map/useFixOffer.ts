@@ -13,6 +13,7 @@ const RENEW_MS = (LIMITS.fixQuoteMin - 0.5) * MINUTE_MS
 export interface FixOffer {
   /** The server's quote, or until there is one the same sum worked out here; null with no destination. */
   price: FixPrice | null
+  /** Undefined while it is being renewed. */
   quote: Quote | undefined
   error: Error | null
   renew: () => unknown
@@ -24,7 +25,7 @@ const useFixOffer = (car: Car): FixOffer => {
   const approved = useMe().data?.status === 'approved'
   const tariff = tariffOf(useTariffs().data, car.class, 'fix')
   const { lat, lng } = destination ?? car
-  const { data: quote, error, refetch } = useQuery({
+  const { data: quote, error, isFetching, refetch } = useQuery({
     ...queryOf(rentalApi.quote, { body: { carId: car.id, lat, lng } }),
     enabled: approved && kind === 'fix' && destination !== null,
     staleTime: RENEW_MS,
@@ -32,7 +33,7 @@ const useFixOffer = (car: Car): FixOffer => {
     gcTime: 0,
   })
   const price = quote ?? (destination && tariff ? quoteFix(car, destination, tariff.driveRate) : null)
-  return { price, quote, error, renew: refetch }
+  return { price, quote: isFetching || error ? undefined : quote, error, renew: refetch }
 }
 
 export default useFixOffer
