@@ -48,5 +48,5 @@ for (const [name, drawing] of Object.entries(markers)) {
 }
 
 for (const [name, image] of Object.entries(images)) {
-  void image.png({ palette: name.startsWith('markers') }).toFile(`assets/${name}.png`)
+  void image.png({ compressionLevel: 9 }).toFile(`assets/${name}.png`)
 }
