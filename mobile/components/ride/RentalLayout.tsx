@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import MapBar, { useMapBarHeight } from '@/components/layout/MapBar'
 import Panel from '@/components/layout/Panel'
 import CityMap, { type CityMapProps } from '@/components/map/CityMap'
@@ -10,6 +10,9 @@ import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useT from '@/hooks/useT'
 import ConnectionNotice from './ConnectionNotice'
 import HelpButton from './HelpButton'
+
+/** With fewer pixels of map than this in view, only the camera's first point is shown. */
+const ROOM_FOR_A_ROUTE = 110
 
 interface RentalLayoutProps {
   map: Omit<CityMapProps, 'padding'>
@@ -29,7 +32,12 @@ const RentalLayout = ({ map, chip, notices, children, footer }: RentalLayoutProp
   const sheet = useRef<ScrollView>(null)
   const top = useMapBarHeight()
   const [bottom, setBottom] = useState(0)
-  const aim = useMemo(() => ({ camera: { ...map.camera }, padding: { top, bottom } }), [map.camera, top, bottom])
+  const cramped = useWindowDimensions().height - top - bottom < ROOM_FOR_A_ROUTE
+  const { points, zoom } = map.camera
+  const aim = useMemo(
+    () => ({ camera: { zoom, points: cramped ? points.slice(0, 1) : points }, padding: { top, bottom } }),
+    [points, zoom, cramped, top, bottom],
+  )
   const menu = <RoundButton icon="menu" label={t('menu.title')} onPress={() => navigate('Menu')} />
   return (
     <View style={styles.screen}>

@@ -16,6 +16,7 @@ import TextButtons from '@/components/ride/TextButtons'
 import Banner from '@/components/ui/Banner'
 import Text from '@/components/ui/Text'
 import useCarCommands from '@/hooks/ride/useCarCommands'
+import useKeyboardOpen from '@/hooks/useKeyboardOpen'
 import useOnline from '@/hooks/useOnline'
 import useT from '@/hooks/useT'
 import type { RentalProps } from '@/models/ride/activeRental'
@@ -36,21 +37,18 @@ const InspectionScreen = ({ rental }: RentalProps): ReactElement => {
   const t = useT()
   const online = useOnline()
   const commands = useCarCommands(rental)
+  const typing = useKeyboardOpen()
   const { id, inspected } = rental
+  const reason = inspected && !online ? t('common.needsConnection') : null
   const footer = (
     <>
       {!inspected && <SendInspectionButton rentalId={id} />}
-      <CommandButton
-        intent="unlock"
-        commands={commands}
-        icon="lock-open-variant-outline"
-        disabled={!inspected}
-        reason={inspected && !online ? t('common.needsConnection') : null}
-      />
+      {!typing && <CommandButton intent="unlock" commands={commands} icon="lock-open-variant-outline" disabled={!inspected} reason={reason} />}
     </>
   )
+  // The key opens the second step at its top, however far the checklist was scrolled.
   return (
-    <Screen title={t('ride.inspection.title')} action={<HelpButton kind="plain" />} footer={footer}>
+    <Screen key={String(inspected)} title={t('ride.inspection.title')} action={<HelpButton kind="plain" />} footer={footer}>
       {online && <ConnectionNotice />}
       <SetbackNotice commands={commands} />
       {inspected && !commands.setback && <Banner tone="success" title={t('ride.inspection.sent')} text={t('ride.inspection.sentText')} />}

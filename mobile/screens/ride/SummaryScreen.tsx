@@ -1,3 +1,4 @@
+import { formatPlate } from '@hvilina/format'
 import { HOUR_MS } from '@hvilina/rules'
 import type { Rental } from '@hvilina/types'
 import type { StaticScreenProps } from '@react-navigation/native'
@@ -12,15 +13,15 @@ import ClosingNotes from '@/components/ride/summary/ClosingNotes'
 import OtherCar from '@/components/ride/summary/OtherCar'
 import Outcome from '@/components/ride/summary/Outcome'
 import RatingCard from '@/components/ride/summary/RatingCard'
-import Reference from '@/components/ride/summary/Reference'
+import SummaryActions from '@/components/ride/summary/SummaryActions'
 import TrackPicture from '@/components/ride/summary/TrackPicture'
-import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useAnnouncement from '@/hooks/ride/useAnnouncement'
 import useClosedRental from '@/hooks/ride/useClosedRental'
 import useRatingForm from '@/hooks/ride/useRatingForm'
 import useCurrentRental from '@/hooks/useCurrentRental'
+import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
 import { serverNow } from '@/services/serverClock'
 
@@ -30,27 +31,27 @@ const isLeftWithoutCar = ({ problem, endedAt }: Rental): boolean =>
 
 const Summary = ({ rental }: { rental: Rental }): ReactElement => {
   const t = useT()
-  const { goBack } = useAppNavigation()
+  const format = useFormat()
+  const { car, number, bookedAt, payment } = rental
   const driven = rental.state === 'finished'
   const title = t(driven ? 'ride.summary.finished' : 'ride.summary.cancelled')
   const rating = useRatingForm(rental)
-  const commentUnsent = rating.comment.trim() !== '' && !rating.saved
   useAnnouncement(title)
-
-  const done = (
-    <Button label={t('common.done')} busy={commentUnsent && rating.sending} onPress={commentUnsent ? () => rating.send(goBack) : goBack} />
-  )
   return (
-    <Screen title={title} action={<HelpButton kind="plain" />} footer={done}>
+    <Screen title={title} action={<HelpButton kind="plain" />} footer={<SummaryActions rental={rental} rating={rating} />}>
       {driven && <TrackPicture rental={rental} />}
       <Outcome rental={rental} />
       <DebtBanner />
       <ClosingNotes rental={rental} />
       {isLeftWithoutCar(rental) && <OtherCar rental={rental} />}
       <Card><BillLines {...rental} /></Card>
-      {rental.payment && <Adjustments payment={rental.payment} />}
+      {payment && <Adjustments payment={payment} />}
       {driven && <RatingCard form={rating} />}
-      <Reference rental={rental} />
+      <Text variant="caption" align="center">
+        {car.model} · {formatPlate(car.plate)}
+        {'\n'}
+        {t('ride.number', { number })} · {format.dateTime(bookedAt)}
+      </Text>
     </Screen>
   )
 }
