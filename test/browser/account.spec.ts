@@ -1,3 +1,5 @@
+import * as BlockService from '@hvilina/backend/services/people/BlockService'
+import { createTestOperator } from '@hvilina/dev/seed/operators'
 import { accountApi } from '@hvilina/types'
 import { consoleApi, expect, expectAccessible, LANDMARKS, test } from './harness'
 import { addGuest, button } from './people'
@@ -32,7 +34,7 @@ test('a driver signs a stranger\'s phone out, changes their settings and deletes
   expect(await stack.backend.ctx.db.selectFrom('users').select('id').where('phone', '=', driver.phone).execute()).toEqual([])
 })
 
-test('leaving the travel zone warns by push and by SMS', async ({ openApp, newDriver, newCar, desk }) => {
+test('a driver who leaves the travel zone is warned, and once blocked keeps their session', async ({ openApp, newDriver, newCar, desk, stack }) => {
   const [driver, car] = [await newDriver(), await newCar()]
   await driver.startTrip(car)
   const page = await openApp({ driver })
@@ -42,6 +44,15 @@ test('leaving the travel zone warns by push and by SMS', async ({ openApp, newDr
   await button(page, /^You have left the travel zone/).click()
   await expect(button(page, 'End trip')).toBeVisible()
   expect(await desk(consoleApi.sms, { query: { phone: driver.phone } })).toMatchObject([{ text: expect.stringContaining('turn back') }])
+
+  const { ctx } = stack.backend
+  await BlockService.block(ctx, await createTestOperator(ctx, 'support'), driver.id, 'Left the country')
+  await button(page, /^Your account is blocked/).click()
+  for (const name of ['Back', 'Menu', /^Profile/, 'Sign out']) {
+    await button(page, name).click()
+  }
+  await expect(page.getByRole('dialog')).toContainText('End your rental first')
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['Close'])
 })
 
 test('support finds a debtor, writes off the debt, gives a credit, blocks and unblocks', async ({ openOffice, newDriver, newCar, skip }) => {

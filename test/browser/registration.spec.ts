@@ -97,7 +97,7 @@ test('a new number registers, is approved in the back office, links a card and b
   })
 })
 
-test('a draft outlasts a file that is no photo, a failed upload and a restart', async ({ openApp, stack }) => {
+test('a draft outlasts a file that is no photo, a failed upload and a restart, but not a sign-out', async ({ openApp, stack }) => {
   const page = await openApp({ driver: await addGuest(stack), samplePhotos: false, browser: { timezoneId: 'Pacific/Kiritimati' } })
   const openForm = async () => {
     await button(page, 'Menu').click()
@@ -124,6 +124,13 @@ test('a draft outlasts a file that is no photo, a failed upload and a restart', 
   await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Vera Halfway')
   await expect(button(page, 'Date of birth: 9 Jan 1955')).toBeVisible()
   await expect(button(page, /^Licence photo: photo sent/)).toBeVisible()
+
+  for (const name of ['Back', /^Profile/, 'Sign out']) {
+    await button(page, name).click()
+  }
+  await button(page.getByRole('dialog'), 'Sign out').click()
+  await button(page, 'Menu').waitFor()
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Vera|1955-01-09|data:image/)
 })
 
 test('an operator works the queue from the keyboard, and a rejected applicant applies again', async ({ openApp, openOffice, stack }) => {

@@ -82,8 +82,14 @@ const account = {
   signOut: {
     action: 'Sign out',
     question: 'Sign out?',
-    text: 'To come back, you will need a code by SMS.',
-    duringRental: 'Your rental keeps running, and so does its meter. You will have to sign in again to lock the car or end it.',
+    open: {
+      text: 'To come back, you will need a code by SMS.',
+      duringRental: 'Your rental keeps running, and so does its meter. You will have to sign in again to lock the car or end it.',
+    },
+    blocked: {
+      text: 'While your account is blocked, you won’t be able to sign in again.',
+      duringRental: 'End your rental first. Your account is blocked, so you couldn’t sign in again to lock the car.',
+    },
   },
   deletion: {
     title: 'Delete account',
