@@ -2,7 +2,8 @@ import * as BlockService from '@hvilina/backend/services/people/BlockService'
 import { createTestOperator } from '@hvilina/dev/seed/operators'
 import { accountApi } from '@hvilina/types'
 import { consoleApi, expect, expectAccessible, LANDMARKS, test } from './harness'
-import { addGuest, button } from './people'
+import { addGuest } from './people'
+import { button } from './ride/screens'
 
 test('a driver signs a stranger\'s phone out, changes their settings and deletes the account', async ({ openApp, newDriver, stack }) => {
   const driver = await newDriver()

@@ -4,8 +4,6 @@ import { createApiClient } from '@hvilina/dev/apiClient'
 import { accountApi } from '@hvilina/types'
 import { fillApplication, newPhone, textedCode } from '../support/applicants'
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true })
-
 /** Someone who has signed in and done nothing else. */
 export const addGuest = async (stack, phone = newPhone(), deviceName?: string) => {
   const api = createApiClient(stack.backend.url)

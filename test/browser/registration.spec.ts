@@ -3,7 +3,8 @@ import { DAY_MS } from '@hvilina/rules'
 import { BELARUS } from '@hvilina/types'
 import { blankImage, newPhone, textedCode } from '../support/applicants'
 import { expect, expectAccessible, test } from './harness'
-import { addApplicant, addGuest, button } from './people'
+import { addApplicant, addGuest } from './people'
+import { button } from './ride/screens'
 
 const daysAgo = (days: number, { backend }) => wallTime(backend.clock.now().getTime() - days * DAY_MS, BELARUS.timeZone).date
 

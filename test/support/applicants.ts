@@ -4,7 +4,7 @@ import sharp from 'sharp'
 
 export const newPhone = () => `+37533${randomInt(3_000_000, 7_000_000)}`
 
-export const newLicenceNumber = () => `7AB ${randomInt(100_000, 1_000_000)}`
+const newLicenceNumber = () => `7AB ${randomInt(100_000, 1_000_000)}`
 
 /** The digits of the latest sign-in code that was texted to a number. */
 export const textedCode = (world, phone: string) =>

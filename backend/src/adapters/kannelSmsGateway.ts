@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10_000
 // Kannel's default alphabet has no Cyrillic.
 const UCS2 = 2
 
-export interface KannelSettings {
+interface KannelSettings {
   /** The whole address of `sendsms`, as in `http://localhost:13013/cgi-bin/sendsms`. */
   url: string
   /** Of a `sendsms-user` group. */

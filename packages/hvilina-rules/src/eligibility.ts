@@ -5,7 +5,7 @@ import { DAY_MS } from './time'
 /** An earlier birth date is a slip of the finger. */
 export const EARLIEST_BIRTH_DATE = '1900-01-01'
 
-export type ApplicationFault
+type ApplicationFault
   = 'bad_name' | 'bad_birth_date' | 'too_young' | 'bad_licence_number' | 'issued_before_birth' | 'too_little_experience'
 
 const monthOf = (date: string): number => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7))

@@ -1,7 +1,7 @@
 import type { Db } from '../database'
 import type { DocumentKind } from './tables'
 
-export type DocumentIds = Record<DocumentKind, string>
+type DocumentIds = Record<DocumentKind, string>
 
 export const findIds = async (db: Db, userId: string): Promise<Partial<DocumentIds>> => {
   const documents = await db.selectFrom('documents').select(['kind', 'id']).where('userId', '=', userId).execute()

@@ -11,7 +11,7 @@ import * as SmsOutboxService from './SmsOutboxService'
 
 const POLL_SIZE = 100
 
-export interface NewNotice {
+interface NewNotice {
   userId: string
   /** Its texts are `notice.<kind>.title` and `notice.<kind>.body`. */
   kind: NoticeKind

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { idSchema, instantSchema, pageQuerySchema, pageSchema } from '../common'
 import type { Api } from '../endpoint'
 
-export const noticeKindSchema = z.enum([
+const noticeKindSchema = z.enum([
   'approved',
   'rejected',
   'blocked',
