@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises'
+import { rentalApi } from '@hvilina/types'
 import { consoleApi, expect, expectAccessible, test } from './harness'
 
 const tap = async (page, ...names) => {
@@ -102,4 +103,17 @@ test('a paid Pass that did not reach the server arrives at the next start, and a
     await expect(shown(page, answer)).toBeVisible()
   }
   await expectAccessible(page)
+})
+
+test('History reads on past its first page', async ({ openApp, newDriver, newCar }) => {
+  const driver = await newDriver()
+  for (const car of await Promise.all(Array.from({ length: 21 }, () => newCar()))) {
+    await driver.call(rentalApi.cancel, { params: await driver.book(car) })
+  }
+  const page = await openApp({ driver })
+  await tap(page, 'Menu', 'History')
+
+  const rows = page.getByRole('button', { name: 'Booking cancelled' })
+  await rows.nth(19).scrollIntoViewIfNeeded()
+  await expect(rows).toHaveCount(21)
 })

@@ -1,8 +1,10 @@
 import type { Palette } from '@hvilina/theme'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import Row from '@/components/ui/Row'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Text from '@/components/ui/Text'
+
+/** Where the label would get less room than this, the value moves under it. */
+const LABEL_WIDTH = 110
 
 interface FigureProps {
   label: string
@@ -12,16 +14,15 @@ interface FigureProps {
 
 /** One line of a bill or of a price list. A screen reader takes its label and its value together. */
 const Figure = ({ label, value, tone }: FigureProps): ReactElement => (
-  <Row accessible gap={12} style={styles.row}>
-    <Text tone={tone} style={styles.label}>{label}</Text>
-    <Text tone={tone === 'muted' ? 'text' : tone} variant="strong" align="right" style={styles.value}>{value}</Text>
-  </Row>
+  <View accessible style={styles.row}>
+    <Text tone={tone} style={[styles.label, { flexBasis: LABEL_WIDTH * useWindowDimensions().fontScale }]}>{label}</Text>
+    <Text tone={tone === 'muted' ? 'text' : tone} variant="strong" align="right">{value}</Text>
+  </View>
 )
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  label: { flex: 1 },
-  value: { maxWidth: '62%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 12 },
+  label: { flexGrow: 1 },
 })
 
 export default Figure

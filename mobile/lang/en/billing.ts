@@ -133,7 +133,7 @@ const billing = {
       spend: 'Spent on a rental',
       refuel: 'Thanks for refuelling',
       goodwill: 'A gift from support',
-      correction: 'Returned after a correction',
+      correction: 'Bill corrected',
       forfeit: 'Cancelled',
     },
   },

@@ -1,9 +1,9 @@
 import type { BonusEntry, BonusReason } from '@hvilina/types'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Card from '@/components/ui/Card'
-import type { IconName } from '@/components/ui/Icon'
-import ListRow from '@/components/ui/ListRow'
+import Icon, { type IconName } from '@/components/ui/Icon'
+import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
@@ -22,18 +22,23 @@ const ICONS: Record<BonusReason, IconName> = {
 const BonusRow = ({ entry: { reason, amount, createdAt } }: { entry: BonusEntry }): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const change = <Text variant="strong" tone={amount > 0 ? 'success' : 'text'}>{amount > 0 && '+'}{format.money(amount)}</Text>
   return (
-    <Card list>
-      <ListRow
-        accessible
-        icon={ICONS[reason]}
-        title={t(`billing.bonuses.reasons.${reason}`)}
-        detail={format.dateTime(createdAt)}
-        trailing={<View>{change}</View>}
-      />
+    <Card accessible style={styles.card}>
+      <Icon name={ICONS[reason]} size={24} tone="brand" />
+      <View style={styles.texts}>
+        <Row spread wrap gap={0}>
+          <Text variant="strong">{t(`billing.bonuses.reasons.${reason}`)}</Text>
+          <Text variant="strong" tone={amount > 0 ? 'success' : 'text'}>{amount > 0 && '+'}{format.money(amount)}</Text>
+        </Row>
+        <Text variant="caption">{format.dateTime(createdAt)}</Text>
+      </View>
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
+  texts: { flex: 1 },
+})
 
 export default BonusRow
