@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises'
-import { rentalApi } from '@hvilina/types'
+import { cardApi, rentalApi } from '@hvilina/types'
 import { consoleApi, expect, expectAccessible, test } from './harness'
 
 const tap = async (page, ...names) => {
@@ -30,6 +30,16 @@ test('a driver with no card links one, and comes back to the car that they chose
   await expectAccessible(page)
   await tap(page, 'Delete Mastercard 4444', 'Delete card')
   await expect(page.getByRole('radio')).toHaveText([/Visa 4242.*Default/])
+})
+
+test('the local card form says what is wrong beside each field', async ({ newPage, newDriver }) => {
+  const { url } = await (await newDriver()).call(cardApi.form, { query: { theme: 'dark' } })
+  const page = await newPage({})
+  await page.goto(url)
+  await page.getByLabel('Card number').fill('4242424242424242')
+  await tap(page, 'Link the card')
+  await expect(page.getByRole('alert')).toHaveText(['Enter a future month, as MM/YY.', 'Enter the 3 digits on the back.'])
+  await expectAccessible(page)
 })
 
 test('check 10: a 40-minute drive uses up a Pass of 30 and bills 10', async ({ openApp, newDriver, newCar, skip, desk }) => {
