@@ -20,7 +20,7 @@ export interface TestDriver {
   token: string
 }
 
-export interface TestDriverOptions {
+interface TestDriverOptions {
   card?: CardOutcome | 'none'
   bonusBalance?: number
   phone?: string

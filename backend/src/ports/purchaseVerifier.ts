@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 /** `id` is the store's own, and the same in every receipt for that purchase. */
 const storePurchaseSchema = z.object({ id: z.string().min(1), tariffId: idSchema })
-export type StorePurchase = z.infer<typeof storePurchaseSchema>
+type StorePurchase = z.infer<typeof storePurchaseSchema>
 
 /** Our own HTTP contract with whatever asks the app stores. docs/integrations.md spells it out. */
 export const verifierApi = {

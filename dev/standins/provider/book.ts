@@ -24,7 +24,7 @@ const SCHEMA = `
   CREATE INDEX IF NOT EXISTS book_refunds ON local_provider.book (charge_key) WHERE charge_key IS NOT NULL;
 `
 
-export type Expiry = Pick<CardFace, 'expMonth' | 'expYear'>
+type Expiry = Pick<CardFace, 'expMonth' | 'expYear'>
 
 export interface Book {
   addCard: (customer: string, outcome: CardOutcome, expiry: Expiry) => Promise<NewCard>

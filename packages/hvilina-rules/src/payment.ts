@@ -14,7 +14,7 @@ export const nextRetryAt = (debtSince: number, now: number): number | null =>
   LIMITS.debtRetryDays.map((days) => debtSince + days * DAY_MS).find((at) => at > now) ?? null
 
 /** What a charge stands at. The rest of `total` was paid by card. */
-export interface ChargeBalance {
+interface ChargeBalance {
   total: number
   bonus: number
   owed: number

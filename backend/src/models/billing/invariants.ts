@@ -2,7 +2,7 @@ import { LIMITS } from '@hvilina/rules'
 import { movementKindSchema } from '@hvilina/types'
 
 /** A rule of the books. Its query selects the rows that break it: `id`, and the figures that show how. */
-export interface Invariant {
+interface Invariant {
   subject: string
   fault: string
   query: string

@@ -20,7 +20,7 @@ export const forEachRow = async <Row>(db: Db, query: string, visit: (row: Row) =
   await sql`CLOSE reconciled`.execute(db)
 }
 
-export type PricedRental = Pick<RentalRow, 'id' | 'terms' | 'events' | 'passMinutes' | 'costTotal'>
+type PricedRental = Pick<RentalRow, 'id' | 'terms' | 'events' | 'passMinutes' | 'costTotal'>
 
 export const forEachClosedRental = (db: Db, visit: (rental: PricedRental) => void): Promise<void> =>
   forEachRow(db, 'SELECT id, terms, events, pass_minutes, cost_total FROM rentals WHERE ended_at IS NOT NULL', visit)

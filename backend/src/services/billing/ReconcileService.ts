@@ -3,7 +3,7 @@ import { BOOK_INVARIANTS, OWN_INVARIANTS } from '../../models/billing/invariants
 import * as reconcileModel from '../../models/billing/reconcileModel'
 import type { Context } from '../context'
 
-export interface Tally {
+interface Tally {
   rentals: number
   bookEntries: number
   faults: number

@@ -3,10 +3,10 @@ import { countSchema, idSchema, instantSchema, kopecksSchema, pageQuerySchema, p
 import type { Api } from '../../endpoint'
 
 /** `correction` returns what a credit note frees; `forfeit` empties the balance of an account that is deleted. */
-export const bonusReasonSchema = z.enum(['welcome', 'promo', 'loyalty', 'spend', 'refuel', 'goodwill', 'correction', 'forfeit'])
+const bonusReasonSchema = z.enum(['welcome', 'promo', 'loyalty', 'spend', 'refuel', 'goodwill', 'correction', 'forfeit'])
 export type BonusReason = z.infer<typeof bonusReasonSchema>
 
-export const bonusEntrySchema = z.object({
+const bonusEntrySchema = z.object({
   id: idSchema,
   userId: idSchema,
   amount: z.int(),

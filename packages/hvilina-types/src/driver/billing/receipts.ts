@@ -40,7 +40,7 @@ const laterPaperSchema = z.discriminatedUnion('kind', [
 ])
 export type LaterPaper = z.infer<typeof laterPaperSchema>
 
-export const receiptSchema = paperSchema.extend({
+const receiptSchema = paperSchema.extend({
   ...receiptTripSchema.shape,
   costTotal: kopecksSchema,
   bonusUsed: kopecksSchema,
