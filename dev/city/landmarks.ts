@@ -1,4 +1,4 @@
-import { isWithin } from '@hvilina/rules'
+import { metresBetween } from '@hvilina/rules'
 import type { Point } from '@hvilina/types'
 
 /** Places that are the same on the sketch and on a real map of Minsk. */
@@ -15,5 +15,7 @@ export const LANDMARKS = {
   lithuania: { lat: 54.5800, lng: 25.5500 },
 } as const satisfies Record<string, Point>
 
+export const metresFromTestDriver = (point: Point): number => metresBetween(LANDMARKS.upperTown, point)
+
 /** The cars here are left alone, so that a newcomer finds one close by. */
-export const isNearTestDriver = (point: Point): boolean => isWithin(1500, LANDMARKS.upperTown, point)
+export const isNearTestDriver = (point: Point): boolean => metresFromTestDriver(point) < 1500

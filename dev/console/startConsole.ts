@@ -15,6 +15,9 @@ import { startMobileNetwork } from './mobileNetwork'
 import page from './page'
 import type { Reach } from './route'
 
+/** What the console's page links to. */
+export type Links = Pick<Addresses, 'app' | 'office'>
+
 export interface RunningConsole {
   url: string
   close: () => void
@@ -47,14 +50,18 @@ const createConsole = (reach: Reach): Express => {
   return app.use(refuse)
 }
 
-/** The console has no sign-in, so it only ever listens on loopback. */
-export const startConsole = async (simulation: Simulation, port: number, links: Pick<Addresses, 'app' | 'office'>): Promise<RunningConsole> => {
-  const api = simulation.backend.url
-  const network = await startMobileNetwork(api)
-  const server = createServer(createConsole({ ...simulation, network, addresses: { ...links, api, mobileApi: network.url } }))
+/** The console has no sign-in, so it only ever listens on loopback. A call that comes while the cars are starting waits for them. */
+export const startConsole = async (starting: Promise<Simulation>, port: number, links: Links): Promise<RunningConsole> => {
+  const ready = starting.then(async (simulation) => {
+    const api = simulation.backend.url
+    const network = await startMobileNetwork(api)
+    return { network, app: createConsole({ ...simulation, network, addresses: { ...links, api, mobileApi: network.url } }) }
+  })
+  const server = createServer(async (req, res) => (await ready).app(req, res))
+  const [boundPort, { network }] = await Promise.all([listen(server, '127.0.0.1', port), ready])
 
   return {
-    url: `http://127.0.0.1:${await listen(server, '127.0.0.1', port)}`,
+    url: `http://127.0.0.1:${boundPort}`,
     close: () => {
       network.close()
       server.close().closeAllConnections()

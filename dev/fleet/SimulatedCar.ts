@@ -60,9 +60,11 @@ export default class SimulatedCar {
   }
 
   /** Returns the reply to send, if any. A change of the lock has been reported by then. */
-  obey({ command, requestId, expiresAt }: CarCommand): CarReply | null {
-    const { reply } = this.manner
-    if (reply === 'silent' || Date.parse(expiresAt) < this.setup.now()) {
+  obey({ command, requestId, expiresAt }: CarCommand, sentAt: number): CarReply | null {
+    const { reply, delayMs } = this.manner
+    // Winding the clock on meanwhile does not make a command's way any longer.
+    const receivedAt = Math.min(this.setup.now(), sentAt + delayMs)
+    if (reply === 'silent' || receivedAt > Date.parse(expiresAt)) {
       return null
     }
     this.catchUp()

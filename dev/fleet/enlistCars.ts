@@ -12,7 +12,7 @@ const enlistCars = async (db: Db, fleet: Fleet): Promise<void> => {
 
   for (const { id, telematicsId, fullRangeKm, reportedMs, lat, lng, fuelPct, odometerKm, locked, doorsClosed, ignitionOff } of rows) {
     const stored = { lat, lng, fuelPct, odometerKm: odometerKm ?? 0, locked, doorsClosed, ignitionOff }
-    fleet.add({ id, telematicsId, fullRangeKm, readings: reportedMs > 0 ? stored : { ...stored, locked: true, fuelPct: fuelPct || 100 } })
+    fleet.add({ id, telematicsId, fullRangeKm, readings: reportedMs > 0 ? stored : { ...stored, locked: true, fuelPct: 100 } })
   }
 }
 

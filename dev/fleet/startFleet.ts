@@ -39,7 +39,8 @@ export const startFleet = async (brokerUrl: string, now: () => number): Promise<
     byId.set(id, car)
     listeners.set(carTopic(telematicsId, 'commands'), (payload) => {
       const command = carCommandSchema.parse(JSON.parse(payload.toString()))
-      setTimeout(() => publish('replies', car.obey(command)), car.status.delayMs).unref()
+      const sentAt = now()
+      setTimeout(() => publish('replies', car.obey(command, sentAt)), car.status.delayMs).unref()
     })
   }
 

@@ -6,6 +6,7 @@ import { toZoneMap, zoneRefusal } from '@hvilina/rules'
 import type { CarBody, CarClass, Point } from '@hvilina/types'
 import type { Insertable } from 'kysely'
 import { type City, toPoint } from '../city/city'
+import { metresFromTestDriver } from '../city/landmarks'
 import { createRandom } from '../random'
 import { zonesOf } from './catalogue'
 
@@ -33,11 +34,15 @@ export const parkingSpotsOf = (city: City): Point[] => {
   return city.parking.features.flatMap(({ geometry }) => geometry.coordinates.map(toPoint)).filter((spot) => !zoneRefusal(zones, spot))
 }
 
-/** Real models with made-up plates. Like any new car, each is in service until it first reports. */
+/** Real models with made-up plates. Each stands free, as if it had just reported. */
 export const madeUpCars = ({ vault, clock }: Context, city: City): Insertable<Tables['cars']>[] => {
   const random = createRandom('cars')
-  const spots = random.shuffled(parkingSpotsOf(city))
-  const models = random.shuffled(MODELS.flatMap((model) => Array.from({ length: model[0] }, () => model)))
+  const now = clock.now()
+  const justReported = { state: 'free', serviceReason: null, silent: false, locked: true, reportedMs: now.getTime(), updatedAt: now } as const
+  // The first of each stays first, so that the car nearest the test driver is an economy one.
+  const deal = <Item>(items: Item[]): Item[] => [...items.slice(0, 1), ...random.shuffled(items.slice(1))]
+  const spots = deal(parkingSpotsOf(city).sort((a, b) => metresFromTestDriver(a) - metresFromTestDriver(b)))
+  const models = deal(MODELS.flatMap((model) => Array.from({ length: model[0] }, () => model)))
 
   return models.map(([, model, carClass, body, fullRangeKm], index) => {
     const plate = `${1000 + 13 * index + random.whole(0, 12)} ${random.pick(PLATE_LETTERS)}${random.pick(PLATE_LETTERS)}-7`
@@ -54,7 +59,7 @@ export const madeUpCars = ({ vault, clock }: Context, city: City): Insertable<Ta
       ...(spots[index] ?? random.pick(spots)),
       fuelPct: random.whole(32, 100),
       odometerKm: random.whole(2000, 90_000),
-      updatedAt: clock.now(),
+      ...justReported,
     }
   })
 }

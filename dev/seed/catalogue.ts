@@ -32,11 +32,11 @@ export const PLACES: Place[] = [
   { id: 'arena', ...LANDMARKS.arena, names: { en: 'Minsk Arena', ru: 'Минск-Арена', be: 'Мінск-Арэна' } },
 ]
 
-/** Degrees east and north of its middle: about 700 m across. */
-const PLOT = [[-0.0058, 0.0006], [0.0004, 0.0034], [0.0056, 0.0008], [0.0028, -0.003], [-0.003, -0.0026], [-0.0058, 0.0006]] as const
-
-const noParking = (id: string, name: string, { lat, lng }: Point): Zone =>
-  ({ id, kind: 'no_parking', name, polygon: { type: 'Polygon', coordinates: [PLOT.map(([east, north]) => [lng + east, lat + north])] } })
+/** The corners are thousandths of a degree east and north of the middle. */
+const noParking = (id: string, name: string, { lat, lng }: Point, corners: [number, number][]): Zone => {
+  const ring = [...corners, ...corners.slice(0, 1)].map(([east, north]): [number, number] => [lng + east / 1000, lat + north / 1000])
+  return { id, kind: 'no_parking', name, polygon: { type: 'Polygon', coordinates: [ring] } }
+}
 
 const zonesFrom = (kind: Zone['kind'], { features }: City['boundary']): Zone[] => features.map(({ geometry, properties }, index) => ({
   id: `${kind}-${index + 1}`,
@@ -48,7 +48,7 @@ const zonesFrom = (kind: Zone['kind'], { features }: City['boundary']): Zone[] =
 export const zonesOf = ({ boundary, border }: City): Zone[] => [
   ...zonesFrom('start_finish', boundary),
   ...zonesFrom('travel', border),
-  noParking('botanical-garden', 'Botanical Garden', LANDMARKS.botanicalGarden),
-  noParking('victory-park', 'Victory Park', { lat: 53.9245, lng: 27.5345 }),
-  noParking('loshytsa-park', 'Loshytsa Park', { lat: 53.8545, lng: 27.5755 }),
+  noParking('botanical-garden', 'Botanical Garden', LANDMARKS.botanicalGarden, [[-8, 1], [1, 4.5], [8, -0.5], [4, -3.5], [-3, -3]]),
+  noParking('victory-park', 'Victory Park', { lat: 53.9245, lng: 27.5345 }, [[-8, 2], [-4, 4.5], [7, -2], [3, -4]]),
+  noParking('loshytsa-park', 'Loshytsa Park', { lat: 53.8545, lng: 27.5755 }, [[-4, 3], [3, 3.5], [4, -1], [1, -1.5], [1, -3.5], [-4.5, -3]]),
 ]

@@ -1,24 +1,14 @@
-import path from 'node:path'
-import type { Config } from '@hvilina/backend/config/config'
 import { SECOND_MS } from '@hvilina/rules'
 import type { City } from '../city/city'
-import { createRouter, type Router } from '../city/router'
+import type { Router } from '../city/router'
 import { createEcho } from '../fleet/echo'
 import enlistCars from '../fleet/enlistCars'
 import { type Fleet, startFleet } from '../fleet/startFleet'
-import { type DevBackend, startBackend } from './startBackend'
+import { type BackendOptions, type DevBackend, startBackend } from './startBackend'
 import { restoreClock } from './storedClock'
 
 /** How soon a car that was added in the back office comes to life. */
 const ENLIST_MS = 5 * SECOND_MS
-
-export interface SimulationOptions {
-  config: Partial<Config> & Pick<Config, 'databaseUrl'>
-  dataFolder: string
-  city: City
-  /** Runs before the cars start. */
-  seed: (backend: DevBackend, route: Router) => Promise<unknown>
-}
 
 export interface Simulation {
   backend: DevBackend
@@ -31,18 +21,11 @@ export interface Simulation {
 }
 
 /** The backend on its stand-ins, with a simulated car behind each car of its database. */
-export const startSimulation = async ({ config, dataFolder, city, seed }: SimulationOptions): Promise<Simulation> => {
+export const startSimulation = async (options: BackendOptions, city: City, route: Router): Promise<Simulation> => {
   const echo = createEcho()
-  const backend = await startBackend({
-    config,
-    photoFolder: path.join(dataFolder, 'photos'),
-    adapt: (adapters) => ({ ...adapters, cars: echo.tap(adapters.cars) }),
-  })
+  const backend = await startBackend({ ...options, adapt: (adapters) => ({ ...adapters, cars: echo.tap(adapters.cars) }) })
   const { ctx, clock } = backend
   await restoreClock(backend)
-  const route = createRouter(city.roads)
-  await seed(backend, route)
-  await backend.settle()
 
   const fleet = await startFleet(backend.brokerUrl, () => clock.now().getTime())
   const settle = (): Promise<void> => echo.heard(fleet).then(backend.settle)

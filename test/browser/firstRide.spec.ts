@@ -41,6 +41,14 @@ test('a newcomer takes a whole ride with the controls beside the phone', async (
 
   await expect(phone.getByRole('heading', { name: 'Trip ended' })).toBeVisible()
   await expect(phone.getByText(/^Paid/)).toBeVisible()
+  await tap('Done')
+
+  await test.step('take the permission and the signal away', async () => {
+    await panel.getByRole('radiogroup', { name: 'Location' }).getByLabel('Denied').click()
+    await expect(phone.getByRole('button', { name: /settings/i })).toBeVisible()
+    await panel.getByLabel('Offline').click()
+    await expect(phone.getByText('Offline', { exact: true })).toBeVisible()
+  })
 })
 
 test('the console\'s own page works any car, found by its plate', async ({ newPage, stack, newCar }) => {

@@ -29,6 +29,6 @@ export const savePhones = async (name: string, shots: Buffer[]): Promise<unknown
   const corners = Buffer.from(`<svg width="${width}" height="${height}"><rect width="100%" height="100%" rx="${CORNER_PX}"/></svg>`)
   const phones = await Promise.all(shots.map((shot) => sharp(shot).composite([{ input: corners, blend: 'dest-in' }]).toBuffer()))
   const size = { width: shots.length * (width + GAP_PX) + GAP_PX, height: height + 2 * GAP_PX }
-  return save(name, sharp({ create: { ...size, channels: 3, background: palettes.light.line } })
+  return save(name, sharp({ create: { ...size, channels: 3, background: palettes.light.brand } })
     .composite(phones.map((input, index) => ({ input, left: GAP_PX + index * (width + GAP_PX), top: GAP_PX }))))
 }

@@ -1,11 +1,12 @@
-import { metresBetween, MINUTE_MS } from '@hvilina/rules'
+import { metresFromTestDriver } from '@hvilina/dev/city/landmarks'
+import { MINUTE_MS } from '@hvilina/rules'
 import { fleetApi } from '@hvilina/types'
 import { consoleApi, expect, LANDMARKS, setHandset, test } from '../browser/harness'
 import { savePhones, saveWindow, shoot } from './album'
 
-// The pictures of the docs: the built-in city, with made-up data.
+// The pictures of the docs: the built-in city, with made-up data, in Minsk's evening rush hour.
 
-test.use({ seed: 'full' })
+test.use({ seed: 'full', startsAt: new Date().setUTCHours(15, 50) })
 
 test('the back office', async ({ openOffice, stack }) => {
   const trips = stack.backend.ctx.db.selectFrom('rentals').select('id').where('state', '=', 'driving')
@@ -17,8 +18,7 @@ test('the back office', async ({ openOffice, stack }) => {
 
 test('the app', async ({ openApp, newDriver, api, desk, skip }) => {
   const driver = await newDriver({ bonusBalance: 1000 })
-  const away = (car): number => metresBetween(LANDMARKS.upperTown, car)
-  const [car] = (await api(fleetApi.cars)).filter((free) => free.class === 'economy').sort((a, b) => away(a) - away(b))
+  const [car] = (await api(fleetApi.cars)).sort((a, b) => metresFromTestDriver(a) - metresFromTestDriver(b))
   const page = await openApp({ driver, browser: { deviceScaleFactor: 1.5 } })
   const shots: Buffer[] = []
   const shootWith = async (name: string | RegExp, path = '/'): Promise<void> => {

@@ -39,17 +39,20 @@ export interface Cast {
   route: Router
 }
 
-/** More trips in the rush hours, and more with every day, as for a service that is catching on. */
+/** More in the rush hours, more with every day as the service catches on, and most on today's weekday, which the back office opens on. */
+const demandAt = (time: number, now: number): number => {
+  const daysAgo = (now - time) / DAY_MS
+  return Number(RUSH[parseInt(wallTime(time, BELARUS.timeZone).time)]) * 0.94 ** daysAgo * (daysAgo % 7 < 1 ? 3 : 1)
+}
+
 const endTimes = (now: number, random: Random): number[] => {
-  const times: number[] = []
-  while (times.length < TRIPS) {
-    const age = random.between(0, 1)
-    const time = Math.round(now - MINUTE_MS - age * HISTORY_DAYS * DAY_MS)
-    if (random.chance(0.1 ** age) && random.between(0, 10) < Number(RUSH[parseInt(wallTime(time, BELARUS.timeZone).time)])) {
-      times.push(time)
-    }
-  }
-  return times.sort((a, b) => a - b)
+  const hours = Array.from({ length: HISTORY_DAYS * 24 }, (_, index) => now - MINUTE_MS - HISTORY_DAYS * DAY_MS + index * HOUR_MS)
+  const total = hours.reduce((sum, hour) => sum + demandAt(hour, now), 0)
+  let owed = 0.5
+  return hours.flatMap((hour) => {
+    owed = (owed % 1) + TRIPS * demandAt(hour, now) / total
+    return Array.from({ length: Math.floor(owed) }, () => hour + random.whole(0, HOUR_MS)).sort((a, b) => a - b)
+  })
 }
 
 const TARIFF_MIX: TariffKind[] = [...Array<TariffKind>(34).fill('minute'), ...Array<TariffKind>(5).fill('fix'), 'daily']
@@ -64,7 +67,7 @@ const shapeTrip = (endedAt: number, journeys: Journey[], random: Random): Omit<P
   return { tariff, insured: random.chance(0.3), journey, bookedAt, startedAt, parkedMs, endedAt }
 }
 
-/** A month of trips in the order of their ends. No driver and no car is in two at once. */
+/** A month of trips in the order of their ends. No car and no regular is in two at once. */
 export const planTrips = ({ regulars, occasionals, cars, spots, route }: Cast, now: number, random: Random): PastTrip[] => {
   const journeys = random.shuffled(spots).slice(0, ROUTES).map((from) => planJourney(from, route(from, random.pick(spots)), 0))
   const occasionalEvery = Math.floor(TRIPS / occasionals.length)

@@ -29,12 +29,12 @@ const addDamage = async ({ db, clock }: Context, cars: CarRow[], random: Random)
   return db.insertInto('damage').values([...known, ...reported].map((mark) => ({ ...mark, id: newId(), changedAt: mark.createdAt }))).execute()
 }
 
-/** The cars start from these rows, and the backend draws its own conclusions from what they then report. */
+/** The simulated cars start from these rows. */
 const addFaults = ({ db, clock }: Context, cars: CarRow[]): Promise<unknown> => {
   const reportedMs = clock.now().getTime() - 22 * MINUTE_MS
   const faults: Updateable<Tables['cars']>[] = [
-    { telematicsId: DEAD_UNIT, reportedMs, locked: true, updatedAt: new Date(reportedMs) },
-    { reportedMs, locked: false },
+    { telematicsId: DEAD_UNIT, reportedMs, silent: true, state: 'service', serviceReason: 'silent' },
+    { locked: false, state: 'service', serviceReason: 'unlocked' },
     { fuelPct: 8 },
     { fuelPct: 6 },
   ]

@@ -9,15 +9,7 @@ export interface MapSetup {
   interactive?: boolean
 }
 
-/** Pixels along each edge that something else covers. */
-export interface Insets {
-  top: number
-  right: number
-  bottom: number
-  left: number
-}
-
-const MARGIN: Insets = { top: 32, right: 32, bottom: 32, left: 32 }
+const MARGIN_PX = 32
 const CLOSEST_FIT_ZOOM = 17
 
 /** An empty map that follows the size of its container. `remove()` ends it. */
@@ -48,11 +40,9 @@ export const createMap = (container: HTMLElement, { centre, zoom, interactive = 
 }
 
 /** Brings all the points into view. With none, the view stays. */
-export const fitPoints = (map: L.Map, points: Point[], { top, right, bottom, left }: Insets = MARGIN): void => {
+export const fitPoints = (map: L.Map, points: Point[]): void => {
   if (points.length > 0) {
-    map.fitBounds(L.latLngBounds(points), {
-      paddingTopLeft: [left, top], paddingBottomRight: [right, bottom], maxZoom: CLOSEST_FIT_ZOOM, animate: false,
-    })
+    map.fitBounds(L.latLngBounds(points), { padding: [MARGIN_PX, MARGIN_PX], maxZoom: CLOSEST_FIT_ZOOM, animate: false })
   }
 }
 

@@ -6,6 +6,7 @@ import { type CarChange, consoleApi } from '@hvilina/dev/console/consoleApi'
 import { type BookingChoice, createRider, type Rider } from '@hvilina/dev/riders/rider'
 import type { DevSettings } from '@hvilina/dev/settings'
 import { type Stack, startStack } from '@hvilina/dev/stack/startStack'
+import { createDevClock } from '@hvilina/dev/standins/clock'
 import { dropDatabase } from '@hvilina/dev/standins/database'
 import { type Car, type CarClass, fleetApi, type InputOf, type Rental, type User } from '@hvilina/types'
 import { test as base } from '@playwright/test'
@@ -30,8 +31,10 @@ interface TestFixtures {
   skip: (minutes: number) => Promise<unknown>
 }
 
-export interface WorkerFixtures {
+interface WorkerFixtures {
   seed: DevSettings['DEV_SEED']
+  /** The time that the stack's clock starts at. */
+  startsAt: number | undefined
   stack: Stack
 }
 
@@ -39,11 +42,12 @@ const usedCars = new Set<string>()
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   seed: ['minimal', { scope: 'worker', option: true }],
+  startsAt: [undefined, { scope: 'worker', option: true }],
 
-  stack: [async ({ seed }, use) => {
+  stack: [async ({ seed, startsAt }, use) => {
     const settings = { DATABASE_URL: newDatabaseUrl(), PORT: 0, DEV_CONSOLE_PORT: 0, DEV_SEED: seed }
     const dataFolder = await mkdtemp(path.join(tmpdir(), 'hvilina-'))
-    await startStack(settings, { dataFolder, officeFolder: OFFICE_FOLDER })
+    await startStack(settings, { dataFolder, officeFolder: OFFICE_FOLDER, clock: createDevClock(startsAt) })
       .then((stack) => use(stack).then(stack.close))
       .finally(() => Promise.all([dropDatabase(settings.DATABASE_URL), rm(dataFolder, { recursive: true })]))
   }, { scope: 'worker', timeout: 180_000 }],
