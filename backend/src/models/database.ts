@@ -5,6 +5,7 @@ import type { Logger } from '../utils/logger'
 import type { AccountTables } from './accounts/tables'
 import type { BillingTables } from './billing/tables'
 import type { FleetTables } from './fleet/tables'
+import { withStatementNames } from './prepared'
 import type { RadarTables } from './radar/tables'
 import type { RentalTables } from './rentals/tables'
 import type { StaffTables } from './staff/tables'
@@ -30,8 +31,10 @@ export const createPool = (connectionString: string, max: number, log: Logger): 
   return pool
 }
 
-export const createDb = (pool: pg.Pool): Db =>
-  new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })] })
+export const createDb = (pool: pg.Pool): Db => new Kysely<Tables>({
+  dialect: new PostgresDialect({ pool: withStatementNames(pool) }),
+  plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+})
 
 /** Kysely holds a lock meanwhile, so instances may start together. */
 export const migrate = async (db: Db): Promise<void> => {

@@ -1,5 +1,6 @@
 import type { UserStatus } from '@hvilina/types'
 import type { Db, Tables } from '../database'
+import { prepareRow } from '../prepared'
 
 type SessionRow = Tables['sessions']
 
@@ -12,13 +13,12 @@ export interface Driver {
 
 export const insert = (db: Db, session: SessionRow): Promise<unknown> => db.insertInto('sessions').values(session).execute()
 
-export const findDriver = (db: Db, tokenHash: string, now: Date): Promise<Driver & { expiresAt: Date } | undefined> => db
+export const findDriver = prepareRow((db: Db, tokenHash: string, now: Date) => db
   .selectFrom('sessions')
   .innerJoin('users', 'users.id', 'sessions.userId')
   .select(['users.id', 'users.status', 'sessions.id as sessionId', 'expiresAt'])
   .where('tokenHash', '=', tokenHash)
-  .where('expiresAt', '>', now)
-  .executeTakeFirst()
+  .where('expiresAt', '>', now))
 
 export const listLive = (db: Db, userId: string, now: Date): Promise<SessionRow[]> =>
   db.selectFrom('sessions').selectAll().where('userId', '=', userId).where('expiresAt', '>', now).orderBy('createdAt', 'desc').execute()

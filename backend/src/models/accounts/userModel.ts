@@ -1,13 +1,13 @@
 import type { Insertable, Updateable } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareRow } from '../prepared'
 import type { UserRow } from './tables'
 
 export const find = (db: Db, id: string): Promise<UserRow | undefined> =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
 
 /** Whatever changes a driver's rentals, money or account takes this lock first; then the rental's, then the car's. */
-export const lock = (db: Db, id: string): Promise<UserRow | undefined> =>
-  db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
+export const lock = prepareRow((db: Db, id: string) => db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate())
 
 /** Locks the user with this phone number, who is made if there is none. */
 export const lockOrInsert = (db: Db, user: Insertable<Tables['users']>): Promise<UserRow> => db

@@ -1,6 +1,7 @@
 import type { CarClass } from '@hvilina/types'
 import type { Insertable } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareRows } from '../prepared'
 import type { PassRow } from './tables'
 
 const LISTED_PASSES = 100
@@ -22,7 +23,7 @@ export const insertOnce = async (db: Db, pass: Insertable<Tables['passes']>): Pr
 }
 
 /** What each Pass that is valid at a time has left, the first to expire first. */
-export const listLeft = (db: Db, userId: string, carClass: CarClass, at: Date): Promise<PassMinutes[]> => db
+export const listLeft = prepareRows((db: Db, userId: string, carClass: CarClass, at: Date) => db
   .selectFrom('passes')
   .select(['id as passId', 'minutesLeft as minutes'])
   .where('userId', '=', userId)
@@ -30,8 +31,7 @@ export const listLeft = (db: Db, userId: string, carClass: CarClass, at: Date): 
   .where('createdAt', '<=', at)
   .where('validUntil', '>', at)
   .orderBy('validUntil')
-  .orderBy('minutesLeft')
-  .execute()
+  .orderBy('minutesLeft'))
 
 /** The Pass minutes that a trip which starts at this time may draw on. */
 export const minutesLeft = async (db: Db, userId: string, carClass: CarClass, at: Date): Promise<number> =>

@@ -1,5 +1,6 @@
 import { sql } from 'kysely'
 import type { Db } from '../database'
+import { prepareRow, prepareRows } from '../prepared'
 import type { CarRow, CarStatus } from './tables'
 
 const LISTED = ['id', 'plate', 'model', 'class', 'body', 'lat', 'lng', 'fuelPct', 'fullRangeKm', 'state', 'updatedAt'] as const
@@ -14,8 +15,7 @@ export const countByState = (db: Db): Promise<{ state: CarRow['state'], count: n
 export const find = (db: Db, id: string): Promise<CarRow | undefined> =>
   db.selectFrom('cars').selectAll().where('id', '=', id).executeTakeFirst()
 
-export const lock = (db: Db, id: string): Promise<CarRow | undefined> =>
-  db.selectFrom('cars').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst()
+export const lock = prepareRow((db: Db, id: string) => db.selectFrom('cars').selectAll().where('id', '=', id).forNoKeyUpdate())
 
 /** Whoever locks several cars takes them in the order of their ids. */
 export const lockByTelematicsIds = (db: Db, telematicsIds: string[]): Promise<CarRow[]> =>
@@ -55,9 +55,11 @@ const STATUS_FIELDS = Object.keys(STATUS_TYPES)
 const STATUS_RECORD = sql.raw(Object.entries(STATUS_TYPES).map(([field, type]) => `"${field}" ${type}`).join())
 const STATUS_ASSIGNMENTS = sql.raw(STATUS_FIELDS.map((field) => `${field.replace(/[A-Z]/g, '_$&')} = saved."${field}"`).join())
 
-/** Stores the status of any number of cars, which the caller has locked, in one statement. */
-export const saveStatus = (db: Db, cars: CarRow[]): Promise<unknown> => sql`
+const updateStatus = prepareRows((_: Db, carsJson: string, ids: string[]) => sql`
   UPDATE cars SET ${STATUS_ASSIGNMENTS}
-  FROM json_to_recordset(${JSON.stringify(cars)}) AS saved(id text, ${STATUS_RECORD})
-  WHERE cars.id = saved.id AND cars.id = ANY(${cars.map(({ id }) => id)})
-`.execute(db)
+  FROM json_to_recordset(${carsJson}) AS saved(id text, ${STATUS_RECORD})
+  WHERE cars.id = saved.id AND cars.id = ANY(${ids})
+`)
+
+/** Stores the status of any number of cars, which the caller has locked, in one statement. */
+export const saveStatus = (db: Db, cars: CarRow[]): Promise<unknown> => updateStatus(db, JSON.stringify(cars), cars.map(({ id }) => id))

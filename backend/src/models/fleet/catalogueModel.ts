@@ -1,6 +1,7 @@
 import type { Place, Tariff, Zone } from '@hvilina/types'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareRow } from '../prepared'
 
 const currentTariffs = (db: Db): SelectQueryBuilder<Tables, 'tariffs', Tariff> => db
   .selectFrom('tariffs')
@@ -10,8 +11,8 @@ const currentTariffs = (db: Db): SelectQueryBuilder<Tables, 'tariffs', Tariff> =
 
 export const listTariffs = (db: Db): Promise<Tariff[]> => currentTariffs(db).orderBy('driveRate').orderBy('class').orderBy('kind').execute()
 
-export const findTariff = (db: Db, by: Pick<Tariff, 'id'> | Pick<Tariff, 'class' | 'kind'>): Promise<Tariff | undefined> =>
-  currentTariffs(db).where((where) => where.and(by)).executeTakeFirst()
+export const findTariff = prepareRow((db: Db, by: Pick<Tariff, 'id'> | Pick<Tariff, 'class' | 'kind'>) =>
+  currentTariffs(db).where((where) => where.and(by)))
 
 export const listZones = (db: Db): Promise<Zone[]> => db.selectFrom('zones').selectAll().orderBy('kind').orderBy('id').execute()
 

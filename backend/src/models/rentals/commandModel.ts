@@ -1,24 +1,23 @@
 import type { Insertable, Updateable } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareOne, prepareRow } from '../prepared'
 import type { CommandRow } from './tables'
 
 /** Undefined if the request id is taken. */
-export const insert = (db: Db, command: Insertable<Tables['commands']>): Promise<CommandRow | undefined> =>
-  db.insertInto('commands').values(command).onConflict((on) => on.column('requestId').doNothing()).returningAll().executeTakeFirst()
+export const insert = prepareRow((db: Db, command: Insertable<Tables['commands']>) =>
+  db.insertInto('commands').values(command).onConflict((on) => on.column('requestId').doNothing()).returningAll())
 
-export const update = (db: Db, id: number, changes: Updateable<Tables['commands']>): Promise<CommandRow> =>
-  db.updateTable('commands').set(changes).where('id', '=', id).returningAll().executeTakeFirstOrThrow()
+export const update = prepareOne((db: Db, id: number, changes: Updateable<Tables['commands']>) =>
+  db.updateTable('commands').set(changes).where('id', '=', id).returningAll())
 
-export const get = (db: Db, id: number): Promise<CommandRow> =>
-  db.selectFrom('commands').selectAll().where('id', '=', id).executeTakeFirstOrThrow()
+export const get = prepareOne((db: Db, id: number) => db.selectFrom('commands').selectAll().where('id', '=', id))
 
-export const findByRequest = (db: Db, requestId: string): Promise<CommandRow & { telematicsId: string } | undefined> => db
+export const findByRequest = prepareRow((db: Db, requestId: string) => db
   .selectFrom('commands')
   .innerJoin('cars', 'cars.id', 'commands.carId')
   .selectAll('commands')
   .select('cars.telematicsId')
-  .where('requestId', '=', requestId)
-  .executeTakeFirst()
+  .where('requestId', '=', requestId))
 
 export const findLastOpenUnlock = (db: Db, carId: string, fromId: number): Promise<CommandRow | undefined> => db
   .selectFrom('commands')

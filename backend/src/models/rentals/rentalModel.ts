@@ -1,30 +1,36 @@
-import type { Insertable } from 'kysely'
+import type { Insertable, Updateable } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareOne, prepareRow } from '../prepared'
 import type { OwnedRentalRow, RentalRow } from './tables'
 
 type NewRental = Omit<Insertable<Tables['rentals']>, 'events'> & Pick<RentalRow, 'events'>
 
+const insertRow = prepareOne((db: Db, row: Insertable<Tables['rentals']>) => db.insertInto('rentals').values(row).returningAll())
+
+const update = prepareRow((db: Db, id: string, row: Updateable<Tables['rentals']>) =>
+  db.updateTable('rentals').set(row).where('id', '=', id))
+
 export const insert = (db: Db, rental: NewRental): Promise<RentalRow> =>
-  db.insertInto('rentals').values({ ...rental, events: JSON.stringify(rental.events) }).returningAll().executeTakeFirstOrThrow()
+  insertRow(db, { ...rental, events: JSON.stringify(rental.events) })
 
-export const save = (db: Db, { id, number, userId, carId, tariffId, terms, bookedAt, ...rental }: RentalRow): Promise<unknown> => db
-  .updateTable('rentals')
-  .set({ ...rental, events: JSON.stringify(rental.events), lines: JSON.stringify(rental.lines) })
-  .where('id', '=', id)
-  .execute()
+export const save = (db: Db, { id, number, userId, carId, tariffId, terms, bookedAt, ...rental }: RentalRow): Promise<unknown> =>
+  update(db, id, { ...rental, events: JSON.stringify(rental.events), lines: JSON.stringify(rental.lines) })
 
-export const saveProblem = (db: Db, id: string, problem: RentalRow['problem']): Promise<unknown> =>
-  db.updateTable('rentals').set({ problem }).where('id', '=', id).execute()
+export const saveProblem = (db: Db, id: string, problem: RentalRow['problem']): Promise<unknown> => update(db, id, { problem })
+
+const lockDriverOf = prepareRow((db: Db, id: string) =>
+  db.selectFrom('users').select('id').where('id', '=', db.selectFrom('rentals').select('userId').where('id', '=', id)).forNoKeyUpdate())
+
+const find = prepareRow((db: Db, id: string) => db.selectFrom('rentals').selectAll().where('id', '=', id))
 
 /** Takes the lock of the rental's driver, which every change of a rental holds, and then reads the rental. */
 export const lock = async (db: Db, id: string): Promise<RentalRow | undefined> => {
-  const rental = db.selectFrom('rentals').where('id', '=', id)
-  await db.selectFrom('users').select('id').where('id', '=', rental.select('userId')).forNoKeyUpdate().execute()
-  return rental.selectAll().executeTakeFirst()
+  await lockDriverOf(db, id)
+  return find(db, id)
 }
 
-export const findActive = (db: Db, by: { userId: string } | { carId: string }): Promise<RentalRow | undefined> =>
-  db.selectFrom('rentals').selectAll().where((where) => where.and(by)).where('endedAt', 'is', null).executeTakeFirst()
+export const findActive = prepareRow((db: Db, by: { userId: string } | { carId: string }) =>
+  db.selectFrom('rentals').selectAll().where((where) => where.and(by)).where('endedAt', 'is', null))
 
 export const findActiveId = async (db: Db, userId: string): Promise<string | undefined> => (await findActive(db, { userId }))?.id
 

@@ -2,6 +2,7 @@ import type { Rating } from '@hvilina/types'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import { PAGE_SIZE } from '../../utils/toPage'
 import type { Db, Tables } from '../database'
+import { prepareRow } from '../prepared'
 import type { CarRow } from '../fleet/tables'
 import type { RentalRow } from './tables'
 
@@ -20,10 +21,9 @@ const views = (db: Db): SelectQueryBuilder<Tables, 'rentals' | 'cars', RentalVie
   .select(CAR_COLUMNS)
   .select(sql<Rating | null>`(SELECT json_build_object('stars', stars, 'comment', comment) FROM ratings WHERE rental_id = rentals.id)`.as('rating'))
 
-export const find = (db: Db, id: string): Promise<RentalViewRow | undefined> => views(db).where('rentals.id', '=', id).executeTakeFirst()
+export const find = prepareRow((db: Db, id: string) => views(db).where('rentals.id', '=', id))
 
-export const findActive = (db: Db, userId: string): Promise<RentalViewRow | undefined> =>
-  views(db).where('userId', '=', userId).where('endedAt', 'is', null).executeTakeFirst()
+export const findActive = prepareRow((db: Db, userId: string) => views(db).where('userId', '=', userId).where('endedAt', 'is', null))
 
 export const listBefore = (db: Db, userId: string, number: number): Promise<RentalViewRow[]> =>
   views(db).where('userId', '=', userId).where('number', '<', number).orderBy('number', 'desc').limit(PAGE_SIZE + 1).execute()

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns'
+import { subDays } from 'date-fns/subDays'
 import * as noticeModel from '../../models/accounts/noticeModel'
 import * as photoModel from '../../models/accounts/photoModel'
 import * as sessionModel from '../../models/accounts/sessionModel'

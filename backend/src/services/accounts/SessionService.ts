@@ -1,5 +1,5 @@
 import type { Session } from '@hvilina/types'
-import { addDays } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
 import * as sessionModel from '../../models/accounts/sessionModel'
 import newId from '../../utils/newId'
 import { hashToken, newToken } from '../../utils/vault'

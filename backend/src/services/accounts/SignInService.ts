@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
 import { parsePhone } from '@hvilina/format'
 import type { User } from '@hvilina/types'
-import { addMinutes } from 'date-fns'
+import { addMinutes } from 'date-fns/addMinutes'
 import type { Voice } from '../../lang/i18n'
 import * as sessionModel from '../../models/accounts/sessionModel'
 import * as signInCodeModel from '../../models/accounts/signInCodeModel'

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hvilina/rules'
-import { addMinutes } from 'date-fns'
+import { addMinutes } from 'date-fns/addMinutes'
 import * as noticeModel from '../../models/accounts/noticeModel'
 import type { Context } from '../context'
 import { DELIVERY } from './noticeDelivery'
