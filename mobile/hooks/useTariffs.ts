@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@hvilina/rules'
 import { fleetApi, type Tariff } from '@hvilina/types'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { KEPT_OFFLINE } from '@/services/offlineCache'
 import { queryOf } from '@/services/queries'
 
-const useTariffs = (): UseQueryResult<Tariff[]> => useQuery({ ...queryOf(fleetApi.tariffs), ...KEPT_OFFLINE })
+const useTariffs = (): UseQueryResult<Tariff[]> => useQuery({ ...queryOf(fleetApi.tariffs), ...KEPT_OFFLINE, staleTime: MINUTE_MS })
 
 export default useTariffs

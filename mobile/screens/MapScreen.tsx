@@ -12,12 +12,15 @@ const MapScreen = ({ route }: StaticScreenProps<{ carId?: string } | undefined>)
   const fleet = useFleet()
   const chosen = useChosenCar(carId)
   const [height, setHeight] = useState(0)
+  // The map turns to the car only once the sheet is up: both moving at once stutter.
+  const [sheetUp, setSheetUp] = useState(false)
+  const framed = sheetUp ? chosen.car : undefined
   return (
     <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight((known) => nativeEvent.layout.height || known)}>
-      <View style={StyleSheet.absoluteFill}><FleetMap cars={fleet.data} greyed={fleet.greyed} chosen={chosen.car} /></View>
+      <View style={StyleSheet.absoluteFill}><FleetMap cars={fleet.data} greyed={fleet.greyed} chosen={framed} /></View>
       {/* Hidden and not removed, so that the list is where the user left it when the sheet closes. */}
       <View style={[styles.layer, carId ? styles.hidden : null]}><FleetControls fleet={fleet} /></View>
-      {carId && height > 0 ? <CarSheet chosen={chosen} fleet={fleet} screenHeight={height} /> : null}
+      {carId && height > 0 ? <CarSheet chosen={chosen} fleet={fleet} screenHeight={height} onUp={setSheetUp} /> : null}
     </View>
   )
 }

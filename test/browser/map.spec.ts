@@ -18,6 +18,7 @@ test('a returning driver books the nearest car in two taps, also with Reduce Mot
   })
 
   await button(page, /^Nearest car/).click()
+  await expect(pins(page)).toHaveCount(1)
   await button(page, 'Book · 15 minutes free').click()
 
   await expectBooked(page)
@@ -115,6 +116,7 @@ test('Fix takes a pin where a trip may end, says its rules first, and renews a q
   await expect(button(page, /Airport/i)).toBeVisible()
 
   // Hovering waits until the map has come to rest, with the whole city in view.
+  await expect(pins(page)).toHaveCount(1)
   await pins(page).hover()
   await page.mouse.click(385, 5)
   await expect(page.getByText('A trip can’t end there.')).toBeVisible()

@@ -6,12 +6,13 @@ import Card from '@/components/ui/Card'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Text from '@/components/ui/Text'
 import useFormat from '@/hooks/useFormat'
+import useLargeType from '@/hooks/useLargeType'
 import useT from '@/hooks/useT'
 import { usePosition } from '@/stores/positionStore'
 import { LONGEST_WALK_M, walkMinutes } from '@/utils/nearby'
 
 const Fact = ({ icon, value, name }: { icon: IconName, value: string, name: string }): ReactElement => (
-  <View accessible style={styles.fact}>
+  <View accessible style={useLargeType() ? styles.line : styles.column}>
     <Icon name={icon} size={20} tone="muted" />
     <Text variant="button" align="center">{value}</Text>
     <Text variant="caption" align="center">{name}</Text>
@@ -34,7 +35,7 @@ const CarFacts = ({ car }: { car: Car }): ReactElement => {
   const t = useT()
   const format = useFormat()
   return (
-    <Card sunken style={styles.facts}>
+    <Card sunken style={!useLargeType() && styles.columns}>
       <Fact icon="gas-station" value={`${car.fuelPct}%`} name={t('car.fuel')} />
       <Fact icon="map-marker-distance" value={format.distance(car.rangeKm * 1000)} name={t('car.range')} />
       <Walk car={car} />
@@ -43,8 +44,9 @@ const CarFacts = ({ car }: { car: Car }): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', gap: 4, paddingHorizontal: 6, paddingVertical: 10 },
-  fact: { flex: 1, alignItems: 'center' },
+  columns: { flexDirection: 'row', gap: 4, paddingHorizontal: 6, paddingVertical: 10 },
+  column: { flex: 1, alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 })
 
 export default CarFacts

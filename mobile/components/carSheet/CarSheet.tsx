@@ -33,17 +33,22 @@ interface CarSheetProps {
   chosen: ChosenCar
   fleet: Fleet
   screenHeight: number
+  /** Told when the sheet has risen, and when it has gone. */
+  onUp: (up: boolean) => void
 }
 
 /** Opens at the height of its content, so nothing in it needs a drag. */
-const CarSheet = ({ chosen: { car, gone }, fleet, screenHeight }: CarSheetProps): ReactElement => {
+const CarSheet = ({ chosen: { car, gone }, fleet, screenHeight, onUp }: CarSheetProps): ReactElement => {
   const t = useT()
   const navigation = useAppNavigation()
   const { bottom } = useSafeAreaInsets()
   const maxHeight = screenHeight - useMapBarHeight() - LEAST_MAP - HANDLE_HEIGHT
   const close = useCallback(() => navigation.setParams({ carId: undefined }), [navigation])
   useAndroidBack(close)
-  useEffect(() => clearOrder, [])
+  useEffect(() => () => {
+    clearOrder()
+    onUp(false)
+  }, [onUp])
 
   const unknown = gone ? <TakenPage fleet={fleet} /> : <Loading />
   return (
@@ -58,6 +63,7 @@ const CarSheet = ({ chosen: { car, gone }, fleet, screenHeight }: CarSheetProps)
         accessibilityLabel={null}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={(index) => onUp(index >= 0)}
         onClose={close}
       >
         <BottomSheetView onLayout={({ nativeEvent }) => coverMap(nativeEvent.layout.height && nativeEvent.layout.height + HANDLE_HEIGHT)}>

@@ -1,6 +1,6 @@
 import type { CarClass, FixPrice, Tariff } from '@hvilina/types'
 import { type ReactElement, useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Badge from '@/components/ui/Badge'
 import Card from '@/components/ui/Card'
 import Icon from '@/components/ui/Icon'
@@ -36,10 +36,12 @@ const Estimate = ({ tariff, plan, lowest }: { tariff: Tariff, plan: TripPlan, lo
       detail={details[tariff.kind]}
       onPress={() => chooseTariff(tariff.kind)}
       trailing={(
-        <Row>
+        <Row wrap style={styles.cost}>
           {cost === lowest && <Badge tone="success" label={t('car.compare.cheapest')} />}
-          {cost !== null && <Text variant="strong">{format.money(cost)}</Text>}
-          <Icon name="chevron-right" tone="outline" />
+          <Row>
+            {cost !== null && <Text variant="strong">{format.money(cost)}</Text>}
+            <Icon name="chevron-right" tone="outline" />
+          </Row>
         </Row>
       )}
     />
@@ -65,5 +67,9 @@ const ComparePage = ({ carClass, tariffs, fix }: { carClass: CarClass, tariffs: 
     </SheetPage>
   )
 }
+
+const styles = StyleSheet.create({
+  cost: { maxWidth: '58%', justifyContent: 'flex-end' },
+})
 
 export default ComparePage

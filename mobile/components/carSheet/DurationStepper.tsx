@@ -6,6 +6,7 @@ import RoundButton from '@/components/ui/RoundButton'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import useFormat from '@/hooks/useFormat'
+import useLargeType from '@/hooks/useLargeType'
 import useT from '@/hooks/useT'
 
 /** The steps widen, so that both a quarter of an hour and a weekend are a few taps away. */
@@ -31,7 +32,7 @@ const DurationStepper = ({ icon, title, minutes, least, onChange }: DurationStep
       <RoundButton kind="plain" icon="plus" label={t('car.compare.more', { title })} onPress={() => onChange(more)} />
     </Row>
   )
-  return <ListRow icon={icon} title={title} trailing={stepper} />
+  return useLargeType() ? <><ListRow title={title} />{stepper}</> : <ListRow icon={icon} title={title} trailing={stepper} />
 }
 
 const styles = StyleSheet.create({

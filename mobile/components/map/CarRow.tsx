@@ -7,6 +7,7 @@ import Text from '@/components/ui/Text'
 import Touchable from '@/components/ui/Touchable'
 import useShowMap from '@/hooks/navigation/useShowMap'
 import useFormat from '@/hooks/useFormat'
+import useLargeType from '@/hooks/useLargeType'
 import useT from '@/hooks/useT'
 import useTariffs from '@/hooks/useTariffs'
 import { usePosition } from '@/stores/positionStore'
@@ -24,6 +25,7 @@ const CarRow = ({ car, greyed, nearest }: CarRowProps): ReactElement => {
   const t = useT()
   const format = useFormat()
   const showMap = useShowMap()
+  const large = useLargeType()
   const position = usePosition()
   const tariff = tariffOf(useTariffs().data, car.class, 'minute')
 
@@ -37,14 +39,14 @@ const CarRow = ({ car, greyed, nearest }: CarRowProps): ReactElement => {
   const label = [nearest && t('map.nearest'), car.model, carClass, way, fuel, rate && `${rate} ${t('map.perMinute')}`]
 
   return (
-    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => showMap(car.id)} style={styles.row}>
-      <View style={[styles.drawing, greyed && styles.greyed]}><CarDrawing car={car} width="100%" /></View>
-      <View style={styles.texts}>
+    <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={() => showMap(car.id)} style={[styles.car, !large && styles.row]}>
+      {!large && <View style={[styles.drawing, greyed && styles.greyed]}><CarDrawing car={car} width="100%" /></View>}
+      <View style={!large && styles.texts}>
         <Text variant="strong" tone={tone}>{car.model}</Text>
         <Text variant="caption">{way ?? carClass} · {fuel}</Text>
       </View>
       {rate && (
-        <View>
+        <View style={large && styles.row}>
           <Text variant="strong" tone={tone} align="right">{rate}</Text>
           <Text variant="caption" align="right">{t('map.perMinute')}</Text>
         </View>
@@ -54,7 +56,8 @@ const CarRow = ({ car, greyed, nearest }: CarRowProps): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8 },
+  car: { paddingVertical: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   drawing: { width: '25%', maxWidth: 100 },
   greyed: { opacity: 0.45 },
   texts: { flex: 1 },

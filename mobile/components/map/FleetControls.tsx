@@ -41,7 +41,7 @@ const FleetControls = ({ fleet }: { fleet: Fleet }): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end', gap: 12, padding: 16, pointerEvents: 'box-none' },
+  window: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end', gap: 12, padding: 16, pointerEvents: 'box-none' },
 })
 
 export default FleetControls

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import DebtBanner from '@/components/billing/DebtBanner'
 import Banner from '@/components/ui/Banner'
 import useAdapters from '@/hooks/useAdapters'
@@ -11,7 +11,7 @@ const MapNotices = (): ReactElement => {
   const { openSettings } = useAdapters()
   const denied = usePositionDenied()
   return (
-    <View style={styles.notices}>
+    <ScrollView alwaysBounceVertical={false} style={styles.frame} contentContainerStyle={styles.notices}>
       <DebtBanner />
       {denied && (
         <Banner
@@ -21,11 +21,12 @@ const MapNotices = (): ReactElement => {
           action={{ label: t('common.openSettings'), onPress: openSettings }}
         />
       )}
-    </View>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 0, maxHeight: '36%' },
   notices: { gap: 8, paddingHorizontal: 16 },
 })
 

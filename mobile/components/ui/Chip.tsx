@@ -35,7 +35,7 @@ const Chip = ({ label, icon, iconTone, leading, checked, floating, onPress, ...a
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 1 },
+  frame: { flexShrink: 1, paddingVertical: 3 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

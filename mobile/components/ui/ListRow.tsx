@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { type AccessibilityProps, StyleSheet, View } from 'react-native'
+import useLargeType from '@/hooks/useLargeType'
 import Icon, { type IconName } from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -20,14 +21,16 @@ interface ListRowProps extends AccessibilityProps {
 }
 
 const ListRow = ({ title, detail, icon, leading, value, trailing, danger, disabled, onPress, ...access }: ListRowProps): ReactElement => {
+  const large = useLargeType()
   const content = (
     <>
-      {icon ? <Icon name={icon} size={24} tone={danger ? 'danger' : 'brand'} /> : leading}
+      {icon && !large ? <Icon name={icon} size={24} tone={danger ? 'danger' : 'brand'} /> : leading}
       <View style={styles.texts}>
         <Text variant="strong" tone={danger ? 'danger' : 'text'}>{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
+        {value && large ? <Text tone="muted">{value}</Text> : null}
       </View>
-      {value ? <Text tone="muted" align="right">{value}</Text> : null}
+      {value && !large ? <Text tone="muted" align="right">{value}</Text> : null}
       {trailing === undefined ? onPress && <Icon name="chevron-right" tone="outline" /> : trailing}
     </>
   )

@@ -10,9 +10,12 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right'
 }
 
+/** Type that is large already grows less, so that a timer or a title still fits its line. */
+const LARGEST_SCALE: Partial<Record<keyof typeof TYPE, number>> = { display: 1.3, title: 1.5, heading: 1.8 }
+
 const Text = ({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'text', align, style, ...props }: TextProps): ReactElement => (
   <NativeText
-    maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
+    maxFontSizeMultiplier={LARGEST_SCALE[variant] ?? 2}
     style={[styles.figures, variants[variant], { color: useColours()[tone], textAlign: align }, style]}
     {...props}
   />
