@@ -1,9 +1,11 @@
 import { accountApi, type User } from '@hvilina/types'
 import { create } from 'zustand'
+import { translate } from '@/lang/i18n'
 import type { TokenStore } from '@/ports'
 import { setSession } from '@/services/apiClient'
 import { forgetPersonalQueries } from '@/services/offlineCache'
 import { queryClient, queryOf } from '@/services/queries'
+import * as toast from '@/utils/toast'
 
 export const useSessionStore = create(() => ({ signedIn: false }))
 
@@ -22,7 +24,11 @@ export const endSession = async (tokenStore: TokenStore): Promise<void> => {
 }
 
 const enter = (tokenStore: TokenStore, token: string): void => {
-  setSession({ token, onRefused: () => void endSession(tokenStore) })
+  const onRefused = (): void => {
+    toast.info(translate('signIn.sessionEnded'))
+    void endSession(tokenStore)
+  }
+  setSession({ token, onRefused })
   useSessionStore.setState({ signedIn: true })
 }
 

@@ -12,6 +12,7 @@ const signIn: Translation<typeof en> = {
   shortCode: 'Увядзіце ўсе %{length} лічбаў.',
   resend: 'Даслаць новы код',
   resent: 'Новы код ужо ў дарозе.',
+  sessionEnded: 'Сеанс на гэтым тэлефоне скончаны.',
   changePhone: 'Змяніць нумар',
 }
 

@@ -9,6 +9,7 @@ const signIn = {
   shortCode: 'Enter all %{length} digits.',
   resend: 'Send a new code',
   resent: 'A new code is on its way.',
+  sessionEnded: 'You are no longer signed in on this phone.',
   changePhone: 'Change number',
 } as const
 

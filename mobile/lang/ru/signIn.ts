@@ -12,6 +12,7 @@ const signIn: Translation<typeof en> = {
   shortCode: 'Введите все %{length} цифр.',
   resend: 'Прислать новый код',
   resent: 'Новый код уже в пути.',
+  sessionEnded: 'Сеанс на этом телефоне завершён.',
   changePhone: 'Изменить номер',
 }
 
