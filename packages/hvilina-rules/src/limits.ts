@@ -6,6 +6,7 @@ export const LIMITS = {
   licenceMinLength: 6,
   licenceMaxLength: 12,
   photoEdgePx: 1600,
+  signInCodeDigits: 6,
 
   paidWaitMin: 20,
   inspectionPauseMin: 5,

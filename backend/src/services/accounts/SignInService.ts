@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { parsePhone } from '@hvilina/format'
+import { LIMITS } from '@hvilina/rules'
 import type { User } from '@hvilina/types'
 import { addMinutes } from 'date-fns/addMinutes'
 import type { Voice } from '../../lang/i18n'
@@ -14,7 +15,6 @@ import * as AccountService from './AccountService'
 import * as NoticeService from './NoticeService'
 import * as SessionService from './SessionService'
 
-const CODE_DIGITS = 6
 const CODE_VALID_MIN = 5
 const CODE_TRIES = 5
 
@@ -50,7 +50,7 @@ export const requestCode = async (ctx: Context, voice: Voice, typedPhone: string
   const phone = phoneOf(ctx, typedPhone)
   await spendLimits(ctx, phone, address)
 
-  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0')
+  const code = String(randomInt(10 ** LIMITS.signInCodeDigits)).padStart(LIMITS.signInCodeDigits, '0')
   // Sent before it is stored: a code that never left must not replace one that did.
   await ctx.sms.send(phone, voice.say('sms.code', { code }), CODE_VALID_MIN).catch((error: unknown) => {
     ctx.log.warn('A sign-in code could not be texted', { error })
