@@ -2,8 +2,7 @@ import DisputeScreen from '@/screens/DisputeScreen'
 import type { Routes } from './routes'
 
 export interface DisputeParams {
-  /** With `chargeId`, about that fine. */
-  Dispute: { rentalId: string, chargeId?: string }
+  Dispute: { rentalId: string }
 }
 
 const disputeRoutes: Routes<DisputeParams> = {

@@ -13,25 +13,18 @@ import useClosedRental from '@/hooks/ride/useClosedRental'
 import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
 
-interface DisputesProps {
-  rental: Rental
-  disputes: Dispute[]
-  chargeId?: string
-}
-
 /** Opens on what was already said, or on the form if nothing was. */
-const Disputes = ({ rental, disputes, chargeId }: DisputesProps): ReactElement => {
+const Disputes = ({ rental, disputes }: { rental: Rental, disputes: Dispute[] }): ReactElement => {
   const t = useT()
   const { goBack } = useAppNavigation()
   const [writingAgain, setWritingAgain] = useState(false)
   const subjects = subjectsOf(rental, useFormat())
-  const undisputed = subjects.filter((subject) => !isUnderDispute(subject, disputes))
-  const first = undisputed.find((subject) => subject.chargeId === chargeId) ?? undisputed[0]
-  const hasWritten = disputes.some((dispute) => !chargeId || dispute.chargeId === chargeId)
+  const [first, ...others] = subjects.filter((subject) => !isUnderDispute(subject, disputes))
+  const hasWritten = disputes.length > 0
 
   if (first && (writingAgain || !hasWritten)) {
     const close = (): void => setWritingAgain(false)
-    return <DisputeForm rentalId={rental.id} subjects={undisputed} first={first} onSent={close} onBack={hasWritten ? close : undefined} />
+    return <DisputeForm rentalId={rental.id} subjects={[first, ...others]} onSent={close} onBack={hasWritten ? close : undefined} />
   }
 
   const subjectOf = (dispute: Dispute): Subject => subjects.find((subject) => subject.chargeId === dispute.chargeId) ?? subjects[0]
@@ -48,12 +41,12 @@ const Disputes = ({ rental, disputes, chargeId }: DisputesProps): ReactElement =
   )
 }
 
-const DisputeScreen = ({ route: { params } }: StaticScreenProps<{ rentalId: string, chargeId?: string }>): ReactElement => {
+const DisputeScreen = ({ route: { params: { rentalId } } }: StaticScreenProps<{ rentalId: string }>): ReactElement => {
   const t = useT()
-  const rental = useClosedRental(params.rentalId)
-  const disputes = useDisputes(params.rentalId)
+  const rental = useClosedRental(rentalId)
+  const disputes = useDisputes(rentalId)
   return rental.data && disputes.data
-    ? <Disputes key={params.rentalId} rental={rental.data} disputes={disputes.data} chargeId={params.chargeId} />
+    ? <Disputes key={rentalId} rental={rental.data} disputes={disputes.data} />
     : <Screen title={t('disputes.title')}><QueryView<object> query={rental.data ? disputes : rental}>{() => null}</QueryView></Screen>
 }
 

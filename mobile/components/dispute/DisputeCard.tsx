@@ -47,8 +47,8 @@ const DisputeCard = ({ dispute, subject }: { dispute: Dispute, subject: Subject 
   const { rentalId, text, createdAt, answer, resolvedAt, creditNote } = dispute
   return (
     <Card style={styles.card}>
-      <View>
-        <Row spread wrap>
+      <View style={styles.heading}>
+        <Row spread wrap gap={4}>
           <Text variant="heading" role="heading">{subject.title}</Text>
           {resolvedAt ? <Badge tone="success" label={t('disputes.answered')} /> : <Badge tone="warning" label={t('disputes.waiting')} />}
         </Row>
@@ -67,6 +67,7 @@ const DisputeCard = ({ dispute, subject }: { dispute: Dispute, subject: Subject 
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
+  heading: { gap: 4 },
   outcome: { gap: 6, marginTop: -8 },
   message: { gap: 2, paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.control },
   you: { marginLeft: 16, borderBottomRightRadius: 4 },

@@ -18,17 +18,16 @@ import type { Subject } from './subjects'
 
 interface DisputeFormProps {
   rentalId: string
-  /** Those with no open dispute, and the one that is chosen at first. */
-  subjects: Subject[]
-  first: Subject
+  subjects: [Subject, ...Subject[]]
   onSent: () => void
   onBack?: () => void
 }
 
-const DisputeForm = ({ rentalId, subjects, first, onSent, onBack }: DisputeFormProps): ReactElement => {
+const DisputeForm = ({ rentalId, subjects, onSent, onBack }: DisputeFormProps): ReactElement => {
   const t = useT()
   const online = useOnline()
   const text = useDisputeDrafts((drafts) => drafts[rentalId] ?? '')
+  const [first] = subjects
   const [chargeId, choose] = useState(first.chargeId)
   const sending = useMutation({
     mutationFn: () => call(disputeApi.open, { params: { id: rentalId }, body: { text, chargeId } }),

@@ -12,11 +12,11 @@ export interface Subject {
 export const subjectsOf = ({ payment, costTotal, car, bookedAt }: Rental, format: Formatter): [Subject, ...Subject[]] => [
   {
     chargeId: payment?.chargeId ?? null,
-    title: translate('disputes.trip', { amount: format.money(costTotal) }),
+    title: `${translate('disputes.trip')} · ${format.money(costTotal)}`,
     detail: `${car.model} · ${format.dateTime(bookedAt)}`,
   },
   ...(payment?.fines ?? []).map(({ chargeId, amount, reason }) => (
-    { chargeId, title: translate('disputes.fine', { amount: format.money(amount) }), detail: reason ?? '' }
+    { chargeId, title: `${translate('billing.bill.fine')} · ${format.money(amount)}`, detail: reason ?? '' }
   )),
 ]
 

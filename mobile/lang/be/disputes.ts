@@ -4,8 +4,7 @@ import type { Translation } from '../translation'
 const disputes: Translation<typeof en> = {
   title: 'Зварот',
   about: 'Пра што зварот',
-  trip: 'Паездка · %{amount}',
-  fine: 'Штраф · %{amount}',
+  trip: 'Паездка',
   question: 'Што пайшло не так?',
   example: 'Раскажыце, што і калі адбылося',
   promise: 'Мы зверым усё з данымі машыны. Калі спісалі лішняе, вернем розніцу тым жа спосабам, якім вы плацілі.',

@@ -1,8 +1,7 @@
 const disputes = {
   title: 'Dispute',
   about: 'What it is about',
-  trip: 'Trip · %{amount}',
-  fine: 'Fine · %{amount}',
+  trip: 'Trip',
   question: 'What went wrong?',
   example: 'Tell us what happened and when',
   promise: 'We check it against the car’s own record. If we charged too much, the difference goes back the way you paid.',

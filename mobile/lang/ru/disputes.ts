@@ -4,8 +4,7 @@ import type { Translation } from '../translation'
 const disputes: Translation<typeof en> = {
   title: 'Обращение',
   about: 'О чём обращение',
-  trip: 'Поездка · %{amount}',
-  fine: 'Штраф · %{amount}',
+  trip: 'Поездка',
   question: 'Что пошло не так?',
   example: 'Расскажите, что и когда произошло',
   promise: 'Мы сверим всё с данными машины. Если списали лишнее, вернём разницу тем же способом, каким вы платили.',

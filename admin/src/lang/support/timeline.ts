@@ -24,7 +24,7 @@ export const strings = localise({
     STAFF_SENT: (command: string) => `Support sent “${command}”`,
     AWAITED: 'Waiting for the car',
     CONFIRMED: (seconds: string) => `Confirmed in ${seconds} s`,
-    SEEN_IN_TELEMETRY: 'No reply, but the car’s reports show that it obeyed',
+    SEEN_IN_TELEMETRY: 'Confirmed by the car’s report',
     UNANSWERED: 'The car did not answer',
     ANSWERED_LATE: 'The car answered too late',
     REFUSALS: {
@@ -70,7 +70,7 @@ export const strings = localise({
     STAFF_SENT: (command) => `Команда поддержки «${command}»`,
     AWAITED: 'Ждём ответа машины',
     CONFIRMED: (seconds) => `Подтверждена за ${seconds} с`,
-    SEEN_IN_TELEMETRY: 'Ответа нет, но по данным машины команда выполнена',
+    SEEN_IN_TELEMETRY: 'Подтверждена телеметрией',
     UNANSWERED: 'Машина не ответила',
     ANSWERED_LATE: 'Машина ответила слишком поздно',
     REFUSALS: {

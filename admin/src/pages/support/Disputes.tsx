@@ -9,6 +9,7 @@ import Panel from '@/components/layout/Panel'
 import { FilterBar, PeriodFilter, TextFilter } from '@/components/lists/filters'
 import ServerGrid from '@/components/lists/ServerGrid'
 import { rentalOf, useColumns } from '@/components/support/columns'
+import TwoLines from '@/components/support/TwoLines'
 import useFilters from '@/hooks/useFilters'
 import { strings } from '@/lang/support/disputes'
 import { strings as lists } from '@/lang/support/lists'
@@ -22,10 +23,13 @@ const Disputes = (): ReactNode => {
     column.time('createdAt', strings.OPENED),
     column.driver,
     { field: 'text', headerName: strings.TEXT, flex: 2.4, minWidth: 220 },
-    column.chargeKind('about'),
+    {
+      field: 'rentalNumber',
+      headerName: lists.RENTAL,
+      renderCell: ({ row }) => <TwoLines note={lists.CHARGE_KINDS[row.about]}>{row.rentalNumber}</TwoLines>,
+    },
     column.money('billed', lists.BILLED),
     ...open ? [] : [column.money('credited', lists.CREDITED)],
-    column.rental,
   ]
   const empty = open
     ? <Empty icon={<TaskAltOutlined />} tone="success" title={strings.NONE_OPEN} hint={strings.WHERE_FROM} />

@@ -30,14 +30,12 @@ const Story = ({ story }: { story: RentalStory }): ReactNode => {
   return (
     <>
       <Overview story={story} />
-      <Box display="grid" gridTemplateColumns={{ xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 400px' }} alignItems="start" gap={2}>
+      <Box display="grid" gridTemplateColumns={{ xs: 'minmax(0, 1fr)', md: 'repeat(2, minmax(0, 1fr))' }} gap={2}>
+        <Timeline entries={story.timeline} />
         <Stack gap={2}>
-          <TrackMap story={story} />
-          <Timeline entries={story.timeline} />
-        </Stack>
-        <Stack gap={2} order={{ xs: -1, lg: 0 }}>
           {disputes.map((dispute) => <DisputePanel key={dispute.id} dispute={dispute} story={story} />)}
           {problem && <ProblemPanel problem={problem} rental={rental} />}
+          <TrackMap story={story} />
           <BillPanel story={story} />
           {rental.payment && <FinesPanel fines={rental.payment.fines} story={story} />}
           {rental.rating && <RatingPanel rating={rental.rating} />}

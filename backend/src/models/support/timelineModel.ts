@@ -38,7 +38,7 @@ export const listStaffActions = async (db: Db, rentalId: string): Promise<StoryE
 
 /** Captures and refunds come from the requests to the provider, which also know the card, a decline and a missing answer. */
 export const listPayments = async (db: Db, rentalId: string): Promise<StoryEntry<'payment'>[]> => (await sql<Dated<StoryEntry<'payment'>>>`
-  SELECT 'payment' AS kind, step, amount, at, cards.brand || ' ' || cards.last4 AS card
+  SELECT 'payment' AS kind, step, amount, at, (SELECT json_build_object('brand', brand, 'last4', last4) FROM cards WHERE id = card_id) AS card
   FROM charges
   CROSS JOIN LATERAL (
     SELECT kind AS step, amount, created_at AS at, NULL AS card_id, credit_note, id AS seq
@@ -51,7 +51,6 @@ export const listPayments = async (db: Db, rentalId: string): Promise<StoryEntry
       (SELECT card_id FROM attempts WHERE id = attempt_id), credit_note, NULL
     FROM refunds WHERE charge_id = charges.id
   ) AS steps
-  LEFT JOIN cards ON cards.id = card_id
   WHERE rental_id = ${rentalId}
   ORDER BY charges.seq, credit_note NULLS FIRST, card_id IS NOT NULL, steps.seq
 `.execute(db)).rows.map(toEntry)

@@ -2,8 +2,10 @@ import type { StoryEntry } from '@hvilina/types'
 
 /** Entries of one instant, such as an End and the bill that it brings, stand with each cause ahead of its effect. */
 const CAUSES_FIRST = [
-  'booked', 'insured', 'arrived', 'inspected', 'unlock', 'driving', 'fuel_card', 'last_moved', 'problem', 'lock', 'parked',
-  'end', 'closed', 'off_pin', 'made_free', 'backdated', 'charge', 'disputed', 'staff', 'credit',
+  'booked', 'insured', 'rental.waive_arrival', 'arrived', 'inspected',
+  'rental.unlock', 'unlock', 'driving', 'fuel_card', 'last_moved', 'problem', 'rental.lock', 'lock', 'parked',
+  'end', 'rental.cancel', 'rental.end', 'closed', 'off_pin', 'made_free', 'backdated', 'rental.fine', 'charge',
+  'disputed', 'dispute.resolve', 'rental.accept_problem', 'rental.decline_problem', 'rental.correct', 'credit',
 ]
 
 const CREDIT_STEPS: StoryEntry<'payment'>['step'][] = ['credited', 'bonus_returned', 'refunded', 'refund_pending', 'written_off']
@@ -15,7 +17,7 @@ const nameOf = (entry: StoryEntry): string => {
     case 'command':
       return entry.command
     case 'staff':
-      return entry.kind
+      return entry.action
     case 'payment':
       return CREDIT_STEPS.includes(entry.step) ? 'credit' : 'charge'
   }

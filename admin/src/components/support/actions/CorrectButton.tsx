@@ -11,6 +11,7 @@ const schema = correctionApi.correct.body.omit({ seenTotal: true })
 const CorrectButton = ({ charge, story }: { charge: Charge, story: RentalStory }): ReactNode => {
   const isTrip = charge === story.rental.payment
   const title = isTrip ? strings.CORRECT_TRIP : strings.CORRECT_FINE
+  const returnable = charge.total > 0 || (isTrip && story.rental.passMinUsed > 0)
   const dialog = (close: () => void): ReactNode => (
     <ReasonDialog
       title={title}
@@ -27,7 +28,7 @@ const CorrectButton = ({ charge, story }: { charge: Charge, story: RentalStory }
       <RepricingInputs charge={charge} story={story} />
     </ReasonDialog>
   )
-  return story.driver && <DialogButton variant="outlined" dialog={dialog}>{title}</DialogButton>
+  return story.driver && <DialogButton variant="outlined" disabled={!returnable} dialog={dialog}>{title}</DialogButton>
 }
 
 export default CorrectButton

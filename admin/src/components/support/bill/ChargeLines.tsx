@@ -1,3 +1,4 @@
+import { cardName } from '@hvilina/format'
 import type { Charge } from '@hvilina/types'
 import { Divider, Stack } from '@mui/material'
 import type { ReactNode } from 'react'
@@ -18,7 +19,7 @@ const ChargeLines = ({ charge, children }: { charge: Charge, children: ReactNode
         <Sums
           sums={[
             bonusUsed > 0 && { label: strings.BY_BONUS, value: format.money(bonusUsed) },
-            { label: card ? `${card.brand} ${card.last4}` : strings.BY_CARD, value: format.money(captured) },
+            { label: card ? cardName(card) : strings.BY_CARD, value: format.money(captured) },
             writtenOff > 0 && { label: strings.WRITTEN_OFF, value: format.money(writtenOff) },
             owed > 0 && { label: strings.OWED, value: format.money(owed), tone: 'danger' },
           ]}

@@ -3,6 +3,7 @@ import type { GridColDef } from '@mui/x-data-grid'
 import type { ReactNode } from 'react'
 import ChargeChip from '../ChargeChip'
 import { rentalOf, useColumns } from '../columns'
+import receiptColumn from './receiptColumn'
 import Empty from '@/components/layout/Empty'
 import { FilterBar, PeriodFilter, SelectFilter, TextFilter } from '@/components/lists/filters'
 import ServerGrid from '@/components/lists/ServerGrid'
@@ -14,9 +15,8 @@ const ChargeList = (): ReactNode => {
   const column = useColumns<ChargeListRow>()
   const columns: GridColDef<ChargeListRow>[] = [
     column.time('createdAt', strings.DATE),
-    { field: 'receiptNumber', headerName: strings.RECEIPT },
+    receiptColumn,
     column.driver,
-    column.chargeKind('kind'),
     { field: 'status', headerName: strings.STATUS, width: 116, renderCell: ({ row }) => <ChargeChip {...row} /> },
     column.money('billed', lists.BILLED),
     column.money('credited', lists.CREDITED),

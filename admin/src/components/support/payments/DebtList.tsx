@@ -3,6 +3,7 @@ import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined'
 import type { GridColDef } from '@mui/x-data-grid'
 import type { ReactNode } from 'react'
 import { rentalOf, useColumns } from '../columns'
+import receiptColumn from './receiptColumn'
 import Empty from '@/components/layout/Empty'
 import { FilterBar, SelectFilter, TextFilter } from '@/components/lists/filters'
 import ServerGrid from '@/components/lists/ServerGrid'
@@ -13,9 +14,8 @@ const DebtList = (): ReactNode => {
   const column = useColumns<ChargeListRow>()
   const columns: GridColDef<ChargeListRow>[] = [
     column.time('createdAt', strings.DATE),
-    { field: 'receiptNumber', headerName: strings.RECEIPT },
+    receiptColumn,
     column.driver,
-    column.chargeKind('kind'),
     column.time('retryAt', strings.NEXT_TRY),
     column.money('billed', lists.BILLED),
     column.money('owed', strings.OWED),

@@ -10,7 +10,7 @@ const TrackMap = ({ story: { rental, track } }: { story: RentalStory }): ReactNo
   const { car, live, fixDestLat, fixDestLng } = rental
   const place = live ?? track.at(-1)
   return place && (
-    <CityMap label={strings.TRACK} sx={{ height: 300 }}>
+    <CityMap label={strings.TRACK} sx={{ flex: '1 0 280px', maxHeight: 560 }}>
       <ZonesLayer />
       <TrackLayer points={track} />
       {fixDestLat !== null && fixDestLng !== null && <PlacePin lat={fixDestLat} lng={fixDestLng} />}

@@ -1,4 +1,4 @@
-import type { Formatter } from '@hvilina/format'
+import { cardName, type Formatter } from '@hvilina/format'
 import { SECOND_MS } from '@hvilina/rules'
 import type { Tone } from '@hvilina/theme'
 import type { StoryEntry } from '@hvilina/types'
@@ -46,11 +46,11 @@ const verdictOf = ({ at, status, refusal, reply, answeredBy, answeredAt }: Story
 }
 
 const tellCommand = (entry: StoryEntry<'command'>, format: Formatter): ToldEntry => {
-  const { byStaff, command, reply, status } = entry
+  const { byStaff, command, reply, refusal, status } = entry
   const condition = reply && [story.DOORS(reply.doorsClosed), story.ENGINE(reply.ignitionOff), story.FUEL(reply.fuelPct)]
   return {
     title: (byStaff ? strings.STAFF_SENT : strings.DRIVER_SENT)(strings.COMMANDS[command]),
-    details: [verdictOf(entry, format), condition?.join(', ').toLowerCase()],
+    details: [verdictOf(entry, format), refusal ? null : condition?.join(', ').toLowerCase()],
     tone: COMMAND_TONES[status],
   }
 }
@@ -59,7 +59,7 @@ const tellStaffAction = ({ action, operator, details, reason }: StoryEntry<'staf
   ({ title: actionNames[action], details: [operator, describeDetails(details, format), reason], tone: 'premium' })
 
 const tellPayment = ({ step, card, amount }: StoryEntry<'payment'>, format: Formatter): ToldEntry =>
-  ({ title: strings.PAYMENTS[step], details: [card], figure: format.money(amount), tone: STEP_TONES[step] })
+  ({ title: strings.PAYMENTS[step], details: [card && cardName(card)], figure: format.money(amount), tone: STEP_TONES[step] })
 
 const tellEntry = (entry: StoryEntry, format: Formatter): ToldEntry => {
   switch (entry.kind) {

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { carReplySchema, commandNameSchema } from '../../carProtocol'
 import { countSchema, idSchema, instantSchema, pointSchema } from '../../common'
 import { meterEventSchema } from '../../driver/bill'
-import { movementKindSchema } from '../../driver/billing'
+import { chargeSchema, movementKindSchema } from '../../driver/billing'
 import { disputeSchema } from '../../driver/disputes'
 import { inspectionSchema, problemOutcomeSchema, problemSchema, refusalSchema, rentalSchema } from '../../driver/rentals'
 import { AUDIT_ACTIONS, auditDetailsSchema } from '../staff'
@@ -40,8 +40,7 @@ const storyEntrySchema = z.discriminatedUnion('kind', [
     /** The two pending steps are requests that the provider has yet to answer. */
     step: z.enum([...movementKindSchema.options, 'declined', 'charge_pending', 'refund_pending']),
     amount: z.int(),
-    /** Its brand and last four digits. */
-    card: z.string().nullable(),
+    card: chargeSchema.shape.card,
   }),
 ])
 export type StoryEntry<Kind = unknown> = Extract<z.infer<typeof storyEntrySchema>, { kind: Kind }>
