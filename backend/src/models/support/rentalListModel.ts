@@ -6,14 +6,14 @@ import { listPage, withinPeriod } from '../lists'
 import type { RentalRow } from '../rentals/tables'
 import { renterIn, renterMatches } from './renters'
 
-/** Each is worded so that a partial index serves it where its rentals are few. */
+/** The tests for null lead the planner to the partial indexes of the stages that few rentals are in. */
 const STAGES: Record<NonNullable<RentalQuery['stage']>, Expression<SqlBool>> = {
   booking: sql`ended_at IS NULL AND started_at IS NULL`,
   driving: sql`ended_at IS NULL AND rentals.state = 'driving'`,
   parked: sql`ended_at IS NULL AND rentals.state = 'parked'`,
   finished: sql`rentals.state = 'finished'`,
   cancelled: sql`rentals.state = 'cancelled'`,
-  review: sql`problem ->> 'outcome' = 'review'`,
+  review: sql`problem IS NOT NULL AND problem ->> 'outcome' = 'review'`,
 }
 
 export interface ListedRental extends RentalRow {
@@ -24,7 +24,11 @@ export interface ListedRental extends RentalRow {
   chargeStatus: ChargeStatus | null
 }
 
-export const list = (db: Db, query: RentalQuery, { region, timeZone }: Country): Promise<Page<ListedRental>> => {
+/** Asked apart from the list: in one query, a plate that no car has would be looked for in every rental. */
+const carsWithPlate = async (db: Db, typed: string): Promise<string[]> =>
+  (await db.selectFrom('cars').select('id').where('plateKey', 'like', `%${plateKey(typed)}%`).execute()).map(({ id }) => id)
+
+export const list = async (db: Db, query: RentalQuery, { region, timeZone }: Country): Promise<Page<ListedRental>> => {
   const { stage, driver, plate, userId, carId } = query
   const rentals = db.selectFrom('rentals')
     .innerJoin('cars', 'cars.id', 'rentals.carId')
@@ -33,9 +37,10 @@ export const list = (db: Db, query: RentalQuery, { region, timeZone }: Country):
     .select(['plate', 'model', 'credited', 'charges.status as chargeStatus', renterIn('rentals.userId')])
     .where((where) => where.and({ 'rentals.userId': userId, carId }))
     .where(stage ? STAGES[stage] : sql.lit(true))
+    .where(plate ? sql<SqlBool>`car_id = ANY(${await carsWithPlate(db, plate)})` : sql.lit(true))
     .where(withinPeriod('bookedAt', query, timeZone))
     .where(renterMatches('rentals.userId', driver, region))
-  return listPage(plate ? rentals.where('plateKey', 'like', `%${plateKey(plate)}%`) : rentals, query, {
+  return listPage(rentals, query, {
     bookedAt: ['bookedAt', 'rentals.number'],
     costTotal: ['costTotal', 'rentals.number'],
   })
