@@ -47,12 +47,13 @@ describe('the search box', () => {
     expect(await Promise.all(['8810', 'петр', '100001'].map((text) => idsFound(text, manager)))).toEqual([[trip.car.id], [], []])
   })
 
-  test.each([['петр', 'users_by_name'], ['45-67', 'users_by_phone_ending']])('can look "%s" up in the index %s', async (text, index) => {
-    const plan = await world.db.transaction().execute(async (db) => {
-      await sql`SET LOCAL enable_seqscan = off`.execute(db)
-      return db.selectFrom('users').select('id').where(matchesDriver(text, 'BY')).explain()
-    })
-    expect(JSON.stringify(plan)).toContain(index)
+  test('looks names and phones up in their indexes, also where it wants only a few rows', async () => {
+    await sql`
+      INSERT INTO users (id, phone, full_name, created_at) SELECT n, '+37525' || n || '000', 'Driver ' || n, now() FROM generate_series(1, 3000) n;
+      ANALYZE users`.execute(world.db)
+    for (const [text, index] of [['петр', 'users_by_name'], ['45-67', 'users_by_phone_ending']]) {
+      expect(JSON.stringify(await world.db.selectFrom('users').select('id').where(matchesDriver(text, 'BY')).limit(1).explain())).toContain(index)
+    }
   })
 })
 
