@@ -1,13 +1,15 @@
+import { inTransaction } from '@hvilina/backend/services/context'
+import * as AuditService from '@hvilina/backend/services/staff/AuditService'
 import { authenticatorOf } from '@hvilina/backend/utils/totp'
+import { createTestOperator } from '@hvilina/dev/seed/operators'
 import { bonusApi, fleetApi, helpApi } from '@hvilina/types'
 import type { Page } from '@playwright/test'
 import { expect, expectAccessible, test } from './harness'
 
-const confirm = async (page: Page, button: string, reason = 'Agreed at the planning meeting') => {
+const confirm = async (page: Page, button: string, reason = 'As agreed') => {
   const dialog = page.getByRole('dialog').filter({ has: page.getByLabel('Reason') })
-  await dialog.getByLabel('Reason').pressSequentially(reason.slice(0, 8))
-  await expect(dialog.getByLabel('Reason')).toHaveValue(reason.slice(0, 8))
-  await dialog.getByLabel('Reason').fill(reason)
+  // Key by key, since a data grid around the dialog has its own use for the space bar.
+  await dialog.getByLabel('Reason').pressSequentially(reason)
   await dialog.getByRole('button', { name: button }).click()
   await expect(dialog).toBeHidden()
 }
@@ -17,7 +19,7 @@ test('a colleague is invited, enrols an authenticator, signs in, searches, and i
   await admin.getByRole('button', { name: 'Invite' }).click()
   await admin.getByRole('textbox', { name: 'Name' }).fill('Vera Lis')
   await admin.getByRole('textbox', { name: 'Email' }).fill('Vera@hvilina.example ')
-  await confirm(admin, 'Make a link', 'Joins support on Monday')
+  await confirm(admin, 'Make a link', 'New hire')
   const link = await admin.getByRole('textbox', { name: 'Link' }).inputValue()
   await admin.getByRole('button', { name: 'Close' }).click()
   await expect(admin.getByRole('row', { name: /Vera Lis/ })).toContainText('Invited')
@@ -96,6 +98,9 @@ test('an administrator abroad sets a price, a promo code, a place and the insura
   await page.getByRole('button', { name: 'Add a promo code' }).click()
   await page.getByRole('textbox', { name: 'Code' }).fill('kupalle')
   await page.getByRole('textbox', { name: 'Bonus' }).fill('7')
+  await page.getByRole('dialog').getByLabel('Ends').pressSequentially('0707')
+  await page.keyboard.press('Enter')
+  await expect(page.getByText('A part of this date is missing')).toBeVisible()
   await page.getByRole('dialog').getByLabel('Ends').fill('2099-07-07T00:00')
   const saving = page.waitForRequest((request) => request.method() === 'POST')
   await confirm(page, 'Save')
@@ -125,4 +130,25 @@ test('an administrator abroad sets a price, a promo code, a place and the insura
   await page.getByRole('menuitem', { name: 'Русский' }).click()
   await expect(page.getByRole('region', { name: 'Что покрывает страховка' })).toContainText('Франшиза <b>500 Br</b>')
   await expectAccessible(page)
+})
+
+test('a long list keeps its page across a reload, and starts over when it is sorted', async ({ openOffice, stack: { backend: { ctx } } }) => {
+  const operator = await createTestOperator(ctx, 'fleet')
+  await inTransaction(ctx, async (tx) => {
+    for (let street = 1; street <= 52; street += 1) {
+      await AuditService.record(tx, operator, { action: 'zone.add', reason: `Street ${street} is closed` })
+    }
+  })
+  const page = await openOffice({ path: `audit?operatorId=${operator.id}&action=nonsense` })
+  const reasons = page.getByText(/is closed/)
+  await page.getByRole('button', { name: 'Next' }).click()
+  await page.reload()
+  await expect(reasons).toHaveText(['Street 2 is closed', 'Street 1 is closed'])
+  await page.getByRole('button', { name: 'Previous' }).click()
+  await expect(reasons).toHaveCount(50)
+
+  await page.goBack()
+  await expect(reasons).toHaveCount(2)
+  await page.getByRole('columnheader', { name: 'When' }).click()
+  await expect(reasons.last()).toHaveText('Street 50 is closed')
 })

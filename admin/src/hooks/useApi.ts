@@ -2,7 +2,7 @@ import type { CallArgs, Endpoint, InputOf, ReplyOf } from '@hvilina/types'
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query'
 import { call } from '@/services/apiClient'
 
-type Options<E extends Endpoint> = Pick<UseQueryOptions<ReplyOf<E>>, 'enabled' | 'refetchInterval' | 'staleTime' | 'placeholderData'>
+type Options<E extends Endpoint> = Omit<UseQueryOptions<ReplyOf<E>>, 'queryKey' | 'queryFn'>
 
 type Args<E extends Endpoint> = CallArgs<E> extends [] ? [options?: Options<E>] : [inputAndOptions: InputOf<E> & Options<E>]
 

@@ -3,6 +3,7 @@ import { counted, localise } from '@/utils/language'
 export const strings = localise({
   en: {
     REQUIRED: 'Fill this in.',
+    HALF_TYPED: 'A part of this date is missing, or there is no such day.',
     NOT_VALID: 'This is not in the expected form.',
     NOT_AN_EMAIL: 'Type an address such as name@example.com.',
     NOT_A_NUMBER: 'Type a number.',
@@ -17,6 +18,7 @@ export const strings = localise({
   },
   ru: {
     REQUIRED: 'Заполните это поле.',
+    HALF_TYPED: 'Дата введена не полностью, или такого дня нет.',
     NOT_VALID: 'Неверный формат.',
     NOT_AN_EMAIL: 'Введите адрес вида name@example.com.',
     NOT_A_NUMBER: 'Введите число.',

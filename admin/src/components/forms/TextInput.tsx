@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form'
 export type InputProps = Omit<TextFieldProps, 'name' | 'label'> & {
   name: string
   label: string
-  /** Stands under the input until an error takes its place. */
+  /** Stands under the input until an error takes its place. An error of form keeps it, since it names the right form. */
   hint?: ReactNode
   unit?: string
 }
@@ -18,7 +18,7 @@ const TextInput = ({ name, hint, unit, inputMode, ...props }: InputProps): React
       inputRef={ref}
       value={value ?? ''}
       error={Boolean(error)}
-      helperText={error?.message ?? hint}
+      helperText={error?.type === 'invalid_format' ? <>{error.message} {hint}</> : error?.message ?? hint}
       slotProps={{
         htmlInput: { inputMode },
         input: { endAdornment: unit && <InputAdornment position="end">{unit}</InputAdornment> },

@@ -52,7 +52,10 @@ export const TextFilter = ({ name, ...props }: FilterProps & Pick<TextFieldProps
       value={draft ?? applied}
       onChange={({ target }) => setDraft(target.value)}
       slotProps={{ inputLabel: { shrink: true } }}
-      sx={{ width: props.type === 'date' ? 164 : 260, input: { color: draft ?? applied ? 'text.primary' : 'text.secondary' } }}
+      sx={{
+        ...(props.type === 'date' ? { width: 164 } : { flex: '1 1 160px', maxWidth: 260 }),
+        input: { color: draft ?? applied ? 'text.primary' : 'text.secondary' },
+      }}
       {...props}
     />
   )
