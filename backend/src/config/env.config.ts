@@ -7,6 +7,8 @@ const text = z.string()
 const numberIn = (least: number, most: number): z.ZodCoercedNumber =>
   z.coerce.number(`must be a number from ${least} to ${most}`).min(least).max(most)
 
+const port = numberIn(0, 65_535).int()
+
 const address = (...protocols: string[]): z.ZodURL =>
   z.url({ protocol: new RegExp(`^(${protocols.join('|')})$`), error: `must be an address that starts with ${protocols.join(':// or ')}://` })
 
@@ -28,7 +30,7 @@ const isTimeZone = (timeZone: string): boolean => {
 
 const serverSchema = z.object({
   HOST: text.default('127.0.0.1'),
-  PORT: numberIn(0, 65_535).int().default(4000),
+  PORT: port.default(4000),
   PUBLIC_URL: text.regex(
     /^(https:\/\/[\w.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d+)?\/?$/,
     'must be an https:// address with no path; http:// serves only on localhost',
@@ -38,6 +40,8 @@ const serverSchema = z.object({
   SECRET: secret(32),
   TRUSTED_PROXIES: numberIn(0, 10).int(),
   SHARED_LIMIT_SCALE: numberIn(1, 1_000_000).int().default(1),
+  METRICS_HOST: text.default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
 
   COUNTRY: text.regex(/^[A-Z]{2}$/, 'must be a country code such as BY').default(BELARUS.region),
   CURRENCY: text.regex(/^[A-Z]{3}$/, 'must be a currency code such as BYN').default(BELARUS.currency),
@@ -62,6 +66,7 @@ const serverSchema = z.object({
   trustedProxies: env.TRUSTED_PROXIES,
   sharedLimitScale: env.SHARED_LIMIT_SCALE,
   corsOrigins: [],
+  metrics: env.METRICS_PORT ? { host: env.METRICS_HOST, port: env.METRICS_PORT } : undefined,
   country: {
     region: env.COUNTRY,
     currency: env.CURRENCY,
