@@ -41,7 +41,7 @@ export const ImportDialog = <Preview extends object>(props: ImportDialogProps<Pr
             <Typography flex={1} fontWeight={file && 700} color={file ? 'textPrimary' : 'textSecondary'} noWrap>
               {file?.name ?? strings.NO_FILE}
             </Typography>
-            <FileButton variant={file ? 'outlined' : 'contained'} accept={accept} onFile={mutate}>
+            <FileButton variant={file ? 'outlined' : 'contained'} accept={accept} onFile={mutate} autoFocus>
               {file ? strings.CHOOSE_ANOTHER : strings.CHOOSE}
             </FileButton>
           </Stack>

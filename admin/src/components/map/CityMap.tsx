@@ -11,7 +11,7 @@ import { MapContext } from '@/context/MapContext'
 import { useOffice } from '@/context/OfficeContext'
 import { strings } from '@/lang/common'
 
-const CITY_ZOOM = 11.5
+const CITY_ZOOM = 11.75
 
 interface CityMapProps extends Pick<BoxProps, 'sx'> {
   /** Names the map for a screen reader. */

@@ -35,8 +35,8 @@ const CarPage = ({ car }: { car: FleetCar }): ReactNode => {
             <Panel title={strings.ATTENTION} sx={{ gap: 0, pb: 0.5 }}><AttentionList attention={attention} onCarPage /></Panel>
           )}
           <CarCondition car={car} />
-          <CarPapers car={car} />
           <DamageRegister carId={car.id} />
+          {can('drivers') && <CustodyLookup carId={car.id} />}
         </Stack>
         <Stack gap={2}>
           {car.reportedAt && (
@@ -46,7 +46,7 @@ const CarPage = ({ car }: { car: FleetCar }): ReactNode => {
               <KeepInView lat={car.lat} lng={car.lng} />
             </CityMap>
           )}
-          {can('drivers') && <CustodyLookup carId={car.id} />}
+          <CarPapers car={car} />
         </Stack>
       </Box>
     </Page>

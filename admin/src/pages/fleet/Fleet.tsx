@@ -5,10 +5,9 @@ import type { ReactNode } from 'react'
 import CarDialog from '@/components/fleet/cars/CarDialog'
 import CarImportDialog from '@/components/fleet/cars/CarImportDialog'
 import FleetList from '@/components/fleet/cars/FleetList'
-import AttentionList from '@/components/fleet/today/AttentionList'
+import FleetAttention from '@/components/fleet/today/FleetAttention'
 import FleetMap from '@/components/fleet/today/FleetMap'
 import AddButton from '@/components/forms/AddButton'
-import Loaded from '@/components/layout/Loaded'
 import Page from '@/components/layout/Page'
 import Panel from '@/components/layout/Panel'
 import { LIVE } from '@/config/refresh'
@@ -20,7 +19,7 @@ import { strings } from '@/lang/fleet/cars'
 const Fleet = (): ReactNode => {
   const { can } = useOffice()
   const [filters, setFilters] = useFilters()
-  const attention = useApi(todayApi.attention, { query: {}, ...LIVE })
+  const attention = useApi(todayApi.attentionCount, LIVE)
   const view = filters.view === 'map' || filters.view === 'attention' ? filters.view : ''
 
   return (
@@ -36,11 +35,11 @@ const Fleet = (): ReactNode => {
       <Tabs value={view} onChange={(_, chosen: string) => setFilters({ view: chosen })} aria-label={strings.TITLE} sx={{ mt: -1 }}>
         <Tab value="" label={strings.LIST} />
         <Tab value="map" label={strings.MAP} />
-        <Tab value="attention" label={[strings.ATTENTION, attention.data?.total].filter(Boolean).join(' · ')} />
+        <Tab value="attention" label={[strings.ATTENTION, attention.data?.count].filter(Boolean).join(' · ')} />
       </Tabs>
       {view === '' && <FleetList />}
       {view === 'map' && <FleetMap sx={{ flex: 1 }} />}
-      {view === 'attention' && <Panel sx={{ py: 0.5 }}><Loaded query={attention}>{(data) => <AttentionList attention={data} />}</Loaded></Panel>}
+      {view === 'attention' && <Panel sx={{ py: 0.5 }}><FleetAttention /></Panel>}
       {'import' in filters && can('fleet') && <CarImportDialog onClose={() => setFilters({ import: '' })} />}
     </Page>
   )

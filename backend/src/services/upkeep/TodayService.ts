@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz'
 import { wallTime } from '@hvilina/format'
-import { HOUR_MS, SECOND_MS } from '@hvilina/rules'
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@hvilina/rules'
 import type { Today } from '@hvilina/types'
 import { endOfDay } from 'date-fns/endOfDay'
 import { startOfDay } from 'date-fns/startOfDay'
@@ -13,6 +13,9 @@ const PAST_DAYS = 13
 
 /** `time` carries the time zone whose midnight is meant. */
 const dayUntil = (time: TZDate): figuresModel.Span => ({ from: new Date(startOfDay(time)), to: new Date(time) })
+
+const countsOf = (hours: { hour: number, count: number }[], length: number): number[] =>
+  Array.from({ length }, (_, hour) => hours.find((row) => row.hour === hour)?.count ?? 0)
 
 /** One query at a time, so that the dashboard never takes more than one connection from the trips. */
 const revenueOfPastDays = async (ctx: Context, now: TZDate): Promise<Today['revenueByDay']> => {
@@ -30,13 +33,15 @@ const workOut = async (ctx: Context): Promise<Today> => {
   const now = new TZDate(ctx.clock.now(), timeZone)
   const today = await figuresModel.revenueIn(db, dayUntil(now))
   const hours = await figuresModel.tripsByHour(db, dayUntil(now), timeZone)
+  const weekAgo: TZDate = subDays(now, 7)
+  const hoursWeekAgo = await figuresModel.tripsByHour(db, dayUntil(endOfDay(weekAgo)), timeZone)
   const total = (of: 'count' | 'minutes'): number => hours.reduce((sum, hour) => sum + hour[of], 0)
   return {
-    revenue: { today, weekAgo: await figuresModel.revenueIn(db, dayUntil(subDays(now, 7))) },
+    revenue: { today, weekAgo: await figuresModel.revenueIn(db, dayUntil(weekAgo)) },
     trips: { count: total('count'), averageMin: Math.round(total('minutes') / (total('count') || 1)) },
     fleet: await figuresModel.fleetUse(db),
     debt: await figuresModel.openDebt(db),
-    tripsByHour: Array.from({ length: now.getHours() + 1 }, (_, hour) => hours.find((row) => row.hour === hour)?.count ?? 0),
+    tripsByHour: { today: countsOf(hours, now.getHours() + 1), weekAgo: countsOf(hoursWeekAgo, DAY_MS / HOUR_MS) },
     revenueByDay: [...await revenueOfPastDays(ctx, now), { date: wallTime(now, timeZone).date, revenue: today }],
   }
 }

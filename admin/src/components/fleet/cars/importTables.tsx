@@ -24,7 +24,7 @@ const CAR_COLUMNS: GridColDef<ImportedCar>[] = [
   { field: 'body', headerName: cars.BODY, width: 100, valueGetter: (_, car) => cars.BODIES[car.body] },
   { field: 'telematicsId', headerName: cars.UNIT, width: 155 },
   { field: 'fullRangeKm', headerName: cars.KM, width: 60 },
-  { field: 'hasFuelPin', headerName: 'PIN', width: 50, valueGetter: (has) => (has ? '••••' : '') },
+  { field: 'hasFuelPin', headerName: 'PIN', width: 56, type: 'boolean' },
   {
     field: 'effect',
     headerName: strings.EFFECT,

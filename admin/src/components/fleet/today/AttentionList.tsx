@@ -1,7 +1,7 @@
 import type { Attention } from '@hvilina/types'
 import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined'
 import { Box, Typography } from '@mui/material'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import AttentionRow from '@/components/fleet/today/AttentionRow'
 import Empty from '@/components/layout/Empty'
 import { strings } from '@/lang/fleet/attention'
@@ -28,4 +28,4 @@ const AttentionList = ({ attention: { items, total, serverTime }, onCarPage = fa
   )
 }
 
-export default AttentionList
+export default memo(AttentionList)

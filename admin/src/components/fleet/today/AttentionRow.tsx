@@ -10,6 +10,7 @@ import LockOpenOutlined from '@mui/icons-material/LockOpenOutlined'
 import MinorCrash from '@mui/icons-material/MinorCrash'
 import ReportProblemOutlined from '@mui/icons-material/ReportProblemOutlined'
 import SensorsOffOutlined from '@mui/icons-material/SensorsOffOutlined'
+import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined'
 import WrongLocationOutlined from '@mui/icons-material/WrongLocationOutlined'
 import { Box, Button, Stack, type SvgIcon, Typography } from '@mui/material'
 import { type ReactNode, useId } from 'react'
@@ -18,7 +19,6 @@ import DialogButton from '@/components/forms/DialogButton'
 import ReasonDialog from '@/components/forms/ReasonDialog'
 import { colours } from '@/config/theme'
 import { useOffice } from '@/context/OfficeContext'
-import { strings as common } from '@/lang/common'
 import { strings } from '@/lang/fleet/attention'
 import { call } from '@/services/apiClient'
 import pageOf from '@/utils/pageOf'
@@ -52,7 +52,9 @@ const wordsOf = ({ kind, fuelPct, rentalId, problem }: AttentionItem, age: strin
 const CloseAlert = ({ id, title }: { id: string, title: string }): ReactNode => (
   <DialogButton
     size="small"
-    sx={{ minWidth: 0, color: colours.muted }}
+    title={strings.CLOSE_ALERT}
+    aria-label={strings.CLOSE_ALERT}
+    sx={{ minWidth: 0, mr: 0.5, color: colours.muted }}
     dialog={(close) => (
       <ReasonDialog
         title={strings.CLOSE_ALERT}
@@ -65,7 +67,7 @@ const CloseAlert = ({ id, title }: { id: string, title: string }): ReactNode => 
       />
     )}
   >
-    {common.CLOSE}
+    <TaskAltOutlined fontSize="small" />
   </DialogButton>
 )
 

@@ -1,76 +1,48 @@
-import type { Today } from '@hvilina/types'
-import { Box, Button } from '@mui/material'
-import { BarChart } from '@mui/x-charts/BarChart'
-import { memo, type ReactNode, useState } from 'react'
+import { type Today, todayApi } from '@hvilina/types'
+import { Box, Button, Typography } from '@mui/material'
+import { memo, type ReactNode, useDeferredValue, useState } from 'react'
+import Bars, { type Bar, BARS_HEIGHT } from '@/components/fleet/today/Bars'
 import Panel from '@/components/layout/Panel'
-import { colours } from '@/config/theme'
 import { useOffice } from '@/context/OfficeContext'
+import useApi from '@/hooks/useApi'
 import { strings } from '@/lang/fleet/today'
 
-const DAY_HOURS = 24
+/** An hour that is yet to come shows what it brought a week ago. */
+const TripsByHour = memo(({ today: { tripsByHour } }: { today: Today }): ReactNode => {
+  const bars = tripsByHour.weekAgo.map((weekAgo, hour): Bar => {
+    const digits = String(hour).padStart(2, '0')
+    const name = `${digits}:00–${digits}:59`
+    const tick = hour % 6 === 0 ? digits : undefined
+    const value = tripsByHour.today[hour]
+    return value === undefined ? { name: strings.A_WEEK_AGO(name), tick, value: weekAgo, pale: true } : { name, tick, value }
+  })
+  return <Bars title={strings.TRIPS_BY_HOUR} bars={bars} show={strings.TRIP_COUNT} />
+})
 
-interface Chart {
-  title: string
-  /** `tick` stands under the bar, and `name` in its tooltip. */
-  bars: { name: string, tick?: string, value: number | null }[]
-  show: (value: number) => string
-}
-
-const Bars = ({ title, bars, show }: Chart): ReactNode => {
-  const inWords = bars.flatMap(({ name, value }) => (value ? `${name}: ${show(value)}` : []))
-  return (
-    <Box role="img" aria-label={[title, ...inWords].join('. ')}>
-      <BarChart
-        height={208}
-        margin={{ top: 4, right: 0, bottom: 0, left: 0 }}
-        series={[{ data: bars.map(({ value }) => value), color: colours.brand, valueFormatter: (value) => show(value ?? 0) }]}
-        xAxis={[{
-          scaleType: 'band',
-          data: bars.map((_, index) => index),
-          valueFormatter: (index: number, { location }) => bars[index]?.[location === 'tick' ? 'tick' : 'name'] ?? '',
-          tickLabelInterval: (index: number) => Boolean(bars[index]?.tick),
-          tickLabelStyle: { fill: colours.muted, fontSize: 12 },
-          categoryGapRatio: 0.2,
-          disableTicks: true,
-          height: 24,
-        }]}
-        yAxis={[{ position: 'none', domainLimit: 'strict' }]}
-        sx={{ '&& .MuiChartsAxis-line': { stroke: colours.line } }}
-        borderRadius={4}
-        skipAnimation
-      />
-    </Box>
-  )
-}
-
-const DayCharts = ({ today: { tripsByHour, revenueByDay } }: { today: Today }): ReactNode => {
+const RevenueByDay = memo(({ today: { revenueByDay } }: { today: Today }): ReactNode => {
   const { format } = useOffice()
+  const bars = revenueByDay.map(({ date, revenue }) => ({ name: format.plainDate(date), tick: date.slice(-2), value: revenue }))
+  return <Bars title={strings.REVENUE_BY_DAY} bars={bars} show={format.price} />
+})
+
+const DayCharts = (): ReactNode => {
+  const today = useDeferredValue(useApi(todayApi.figures).data)
   const [ofRevenue, setOfRevenue] = useState(false)
-
-  const trips: Chart = {
-    title: strings.TRIPS_BY_HOUR,
-    show: strings.TRIP_COUNT,
-    bars: Array.from({ length: DAY_HOURS }, (_, hour) => {
-      const digits = String(hour).padStart(2, '0')
-      return { name: `${digits}:00–${digits}:59`, tick: hour % 6 === 0 ? digits : undefined, value: tripsByHour[hour] ?? null }
-    }),
-  }
-  const revenue: Chart = {
-    title: strings.REVENUE_BY_DAY,
-    show: format.price,
-    bars: revenueByDay.map(({ date, revenue: value }) =>
-      ({ name: format.plainDate(date), tick: String(new Date(date).getUTCDate()), value })),
-  }
-  const chart = ofRevenue ? revenue : trips
-
+  const Chart = ofRevenue ? RevenueByDay : TripsByHour
   return (
     <Panel
-      title={chart.title}
-      actions={<Button size="small" onClick={() => setOfRevenue(!ofRevenue)}>{ofRevenue ? strings.TRIPS : strings.REVENUE}</Button>}
+      title={ofRevenue ? strings.REVENUE_BY_DAY : strings.TRIPS_BY_HOUR}
+      actions={(
+        <Button size="small" onClick={() => setOfRevenue(!ofRevenue)} sx={{ minWidth: 0, mr: -0.625 }}>
+          {ofRevenue ? strings.TRIPS : strings.REVENUE}
+        </Button>
+      )}
+      sx={{ gap: 0 }}
     >
-      <Bars {...chart} />
+      <Typography variant="body2" color="textSecondary" mb={1}>{ofRevenue ? strings.REVENUE_NOTE : strings.TRIPS_NOTE}</Typography>
+      <Box height={BARS_HEIGHT}>{today && <Chart today={today} />}</Box>
     </Panel>
   )
 }
 
-export default memo(DayCharts)
+export default DayCharts

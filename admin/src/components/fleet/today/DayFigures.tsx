@@ -1,7 +1,11 @@
-import type { Today } from '@hvilina/types'
+import { type Today, todayApi } from '@hvilina/types'
+import { Box, Skeleton } from '@mui/material'
 import type { ReactNode } from 'react'
+import Loaded from '@/components/layout/Loaded'
 import StatCards from '@/components/layout/StatCards'
+import { UNHURRIED } from '@/config/refresh'
 import { useOffice } from '@/context/OfficeContext'
+import useApi from '@/hooks/useApi'
 import { strings } from '@/lang/fleet/today'
 
 const percent = (part: number, whole: number): number => (whole > 0 ? Math.round(100 * part / whole) : 0)
@@ -12,7 +16,7 @@ const trendOf = ({ revenue: { today, weekAgo }, revenueByDay }: Today): string =
   return weekAgo > 0 ? `${change < 0 ? '−' : '+'}${Math.abs(change)}% ${strings.ON_LAST[weekday]}` : strings.SINCE_MIDNIGHT
 }
 
-const DayFigures = ({ today }: { today: Today }): ReactNode => {
+const Figures = ({ today }: { today: Today }): ReactNode => {
   const { format } = useOffice()
   const { revenue, trips, fleet, debt } = today
   return (
@@ -37,6 +41,17 @@ const DayFigures = ({ today }: { today: Today }): ReactNode => {
       ]}
     />
   )
+}
+
+const BLANKS = [strings.REVENUE, strings.TRIPS, strings.IN_USE, strings.DEBT]
+  .map((label) => ({ label, value: <Skeleton width="50%" />, note: <Skeleton width="70%" /> }))
+
+const DayFigures = (): ReactNode => {
+  const figures = useApi(todayApi.figures, UNHURRIED)
+  if (figures.isPending) {
+    return <StatCards stats={BLANKS} />
+  }
+  return <Box><Loaded query={figures}>{(today) => <Figures today={today} />}</Loaded></Box>
 }
 
 export default DayFigures

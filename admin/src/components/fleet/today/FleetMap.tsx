@@ -1,6 +1,6 @@
 import { type CarSpot, type CarState, officeCarApi } from '@hvilina/types'
-import { createDots } from '@hvilina/webmap'
-import { Alert, Box, type BoxProps, ButtonBase, Stack, type SxProps } from '@mui/material'
+import { Dots } from '@hvilina/webmap'
+import { Alert, Box, ButtonBase, Stack, type SxProps } from '@mui/material'
 import { type ReactNode, useEffect, useMemo, useState } from 'react'
 import { useNavigate } from 'react-router-dom'
 import CityMap from '@/components/map/CityMap'
@@ -22,36 +22,44 @@ const STATE_COLOURS: Record<CarState, string> = {
 
 const CarDots = ({ cars, only }: { cars: CarSpot[], only: CarState | null }): null => {
   const navigate = useNavigate()
-  const dots = useMemo(() => createDots('light', (id) => navigate(pageOf({ kind: 'car', id }))), [navigate])
-  useLayer(dots.layer)
-  useEffect(() => {
-    const shown = cars.filter(({ state }) => !only || state === only)
-    dots.show(shown.map(({ plate, state, ...spot }) => ({ ...spot, colour: STATE_COLOURS[state], label: plate })))
-  }, [dots, cars, only])
+  const dots = useMemo(() => new Dots<CarSpot>({
+    scheme: 'light',
+    colourOf: ({ state }) => STATE_COLOURS[state],
+    labelOf: ({ plate }) => plate,
+    onPick: ({ id }) => navigate(pageOf({ kind: 'car', id })),
+  }), [navigate])
+  useLayer(dots)
+  useEffect(() => dots.show(cars.filter(({ state }) => !only || state === only)), [dots, cars, only])
   return null
 }
 
-/** Every car where it is now. The legend counts them by state, and a press on one state leaves only its cars on the map. */
-const FleetMap = ({ sx }: { sx: BoxProps['sx'] & object }): ReactNode => {
+/** The legend counts the cars by state, and a press on one state leaves only its cars on the map. */
+const LiveCars = (): ReactNode => {
   const { format } = useOffice()
-  const { data: cars, error } = useApi(officeCarApi.spots, LIVE)
+  // Some car has moved at nearly every poll, so comparing thousands with the last answer would only cost time.
+  const { data: cars, error } = useApi(officeCarApi.spots, { ...LIVE, structuralSharing: false })
   const [only, setOnly] = useState<CarState | null>(null)
   return (
-    <CityMap label={strings.FLEET_MAP} sx={{ minHeight: 420, ...sx }}>
-      <ZonesLayer />
+    <Stack direction="row" flexWrap="wrap" gap={1} sx={styles.legend}>
       {cars && <CarDots cars={cars} only={only} />}
-      <Stack direction="row" flexWrap="wrap" gap={1} sx={styles.legend}>
-        {cars && (Object.keys(STATE_COLOURS) as CarState[]).map((state) => (
-          <ButtonBase key={state} aria-pressed={state === only} onClick={() => setOnly(state === only ? null : state)} sx={styles.pill}>
-            <Box component="span" width={9} height={9} borderRadius="50%" bgcolor={STATE_COLOURS[state]} />
-            {strings.CARS_THAT_ARE[state]} {format.number(cars.filter((car) => car.state === state).length)}
-          </ButtonBase>
-        ))}
-        {error && <Alert severity="warning" sx={{ flexBasis: '100%' }}>{strings.NOT_LIVE} {error.message}</Alert>}
-      </Stack>
-    </CityMap>
+      {cars && (Object.keys(STATE_COLOURS) as CarState[]).map((state) => (
+        <ButtonBase key={state} aria-pressed={state === only} onClick={() => setOnly(state === only ? null : state)} sx={styles.pill}>
+          <Box component="span" width={9} height={9} borderRadius="50%" bgcolor={STATE_COLOURS[state]} />
+          {strings.CARS_THAT_ARE[state]} {format.number(cars.filter((car) => car.state === state).length)}
+        </ButtonBase>
+      ))}
+      {error && <Alert severity="warning" sx={{ flexBasis: '100%' }}>{strings.NOT_LIVE} {error.message}</Alert>}
+    </Stack>
   )
 }
+
+/** Every car where it is now. It fills the place that it is given. */
+const FleetMap = (): ReactNode => (
+  <CityMap label={strings.FLEET_MAP} sx={{ flex: 1, minHeight: 420 }}>
+    <ZonesLayer />
+    <LiveCars />
+  </CityMap>
+)
 
 const styles = {
   legend: { position: 'absolute', inset: '14px 14px auto', pointerEvents: 'none' },

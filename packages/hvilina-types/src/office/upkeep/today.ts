@@ -12,8 +12,8 @@ const todaySchema = z.object({
   trips: z.object({ count: countSchema, averageMin: countSchema }),
   fleet: z.object({ inUse: countSchema, total: countSchema }),
   debt: z.object({ amount: countSchema, drivers: countSchema }),
-  /** Trips that ended in each hour, from midnight to this one. */
-  tripsByHour: z.array(countSchema),
+  /** Trips that ended in each hour, from midnight to this one, and in all 24 of a week ago. */
+  tripsByHour: z.object({ today: z.array(countSchema), weekAgo: z.array(countSchema) }),
   revenueByDay: z.array(z.object({ date: plainDateSchema, revenue: z.int() })),
 }).meta({ id: 'Today' })
 export type Today = z.infer<typeof todaySchema>
