@@ -38,7 +38,7 @@ const Fleet = (): ReactNode => {
         <Tab value="attention" label={[strings.ATTENTION, attention.data?.count].filter(Boolean).join(' · ')} />
       </Tabs>
       {view === '' && <FleetList />}
-      {view === 'map' && <FleetMap sx={{ flex: 1 }} />}
+      {view === 'map' && <FleetMap />}
       {view === 'attention' && <Panel sx={{ py: 0.5 }}><FleetAttention /></Panel>}
       {'import' in filters && can('fleet') && <CarImportDialog onClose={() => setFilters({ import: '' })} />}
     </Page>
