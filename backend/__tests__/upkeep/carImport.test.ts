@@ -43,7 +43,7 @@ test.each([
     faults: [],
     ignoredColumns: [],
     cars: [
-      { plate: '4127 KM-7', model: 'Volkswagen Polo', class: 'economy', telematicsId: '356938035643809', fullRangeKm: 650, hasFuelPin: true },
+      { plate: '4127 KM-7', model: 'Volkswagen Polo', telematicsId: '356938035643809', fullRangeKm: 650, hasFuelPin: true },
       { plate: '0932 TA-7', model: 'Škoda Kodiaq', class: 'premium', body: 'suv', fullRangeKm: 1200, hasFuelPin: false },
     ],
   })
@@ -90,10 +90,16 @@ test.each(LANGUAGES)('the template in %s reads without a fault', async (language
 })
 
 test('a second import changes only what differs, and keeps what the file leaves out', async () => {
-  await run(`${HEADER}\n1 111 AA1,Kia Rio,economy,hatchback,a-1,600,0007\n2222 AA-1,Kia Rio,economy,,a-2,600,\n3333 AA-1,Kia Rio,economy,,a-3,600,`)
+  await run(`${HEADER}
+    1 111 AA1,Kia Rio,economy,hatchback,a-1,600,0007
+    2222 AA-1,Kia Rio,economy,,a-2,600,
+    3333 AA-1,Kia Rio,economy,,a-3,600,`)
   await manager.ok(officeCarApi.hold, { params: await stored('3333AA1'), body: { hold: 'retired', reason: 'Sold' } })
 
-  const { body } = await run('plate,model,class,unit,range\n1111AA1,Kia Rio X,comfort,a-1,600\n2222AA1,Kia Rio,economy,a-2,600\n3333AA1,BMW,premium,a-3,600')
+  const { body } = await run(`plate,model,class,unit,range
+    1111AA1,Kia Rio X,comfort,a-1,600
+    2222AA1,Kia Rio,economy,a-2,600
+    3333AA1,BMW,premium,a-3,600`)
 
   expect(body.cars.map(({ effect }) => effect)).toEqual(['changed', 'unchanged', 'retired'])
   const changed = await stored('1111AA1')
@@ -113,7 +119,8 @@ test('a row can take neither another car\'s unit nor the unit out of a rented ca
 })
 
 test('two operators who import one large file at once add each car once', async () => {
-  const text = [HEADER, ...Array.from({ length: 1100 }, (_, index) => `${1000 + index} CC-5,Kia Rio,economy,,c-${index},600,1234`)].join('\n')
+  const rows = Array.from({ length: 1100 }, (_, index) => `${1000 + index} CC-5,Kia Rio,economy,,c-${index},600,1234`)
+  const text = [HEADER, ...rows].join('\n')
   const answers = await Promise.all([run(text), run(text)])
   expect(answers.map(({ body }) => body.cars.filter(({ effect }) => effect === 'added').length).sort()).toEqual([0, 1100])
   expect(await stored('2099CC5')).toMatchObject({ telematicsId: 'c-1099' })

@@ -14,7 +14,9 @@ beforeEach(async () => {
 })
 
 const reason = 'Routine'
-const PAPERS = { plate: '5561ве7', model: 'Geely Coolray', class: 'comfort', body: 'suv', telematicsId: 'geely-1', fullRangeKm: 620, reason }
+const PAPERS = {
+  plate: '5561ве7', model: 'Geely Coolray', class: 'comfort', body: 'suv', telematicsId: 'geely-1', fullRangeKm: 620, reason,
+}
 const isOffered = async ({ id }) => {
   await world.backend.settle()
   return (await world.guest.ok(fleetApi.cars)).some((car) => car.id === id)
@@ -39,8 +41,8 @@ describe('papers', () => {
 
   test('the fuel card PIN is sealed, outlasts an edit, and goes when it is removed', async () => {
     const car = await world.newCar({ telematicsId: 'pin-1' })
-    const edit = (change) =>
-      manager.call(officeCarApi.edit, { params: car, body: { ...PAPERS, class: 'economy', plate: '7304 IK-7', telematicsId: 'pin-1', ...change } })
+    const papers = { ...PAPERS, class: 'economy', plate: '7304 IK-7', telematicsId: 'pin-1' }
+    const edit = (change) => manager.call(officeCarApi.edit, { params: car, body: { ...papers, ...change } })
     await edit({ fuelPin: '0042' })
     expect((await edit({ model: 'Kia Rio' })).body).toMatchObject({ model: 'Kia Rio', hasFuelPin: true, state: 'free', lat: 53.9 })
     const { fuelPinSealed } = await world.db.selectFrom('cars').selectAll().where('id', '=', car.id).executeTakeFirst()

@@ -82,7 +82,8 @@ test('the largest outline passes, a hole may touch it, and two swapped corners a
 })
 
 test('an export imports again as the same zones, and replacing keeps other kinds', async () => {
-  const drawn = async () => (await world.guest.ok(fleetApi.zones)).map(({ id, ...zone }) => zone).sort((a, b) => a.name.localeCompare(b.name))
+  const drawn = async () =>
+    (await world.guest.ok(fleetApi.zones)).map(({ id, ...zone }) => zone).sort((a, b) => a.name.localeCompare(b.name))
   const before = await drawn()
   const { text } = await manager.call(officeZoneApi.export)
   const query = { kind: 'start_finish', mode: 'replace', reason }

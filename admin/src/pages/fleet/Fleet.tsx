@@ -27,7 +27,9 @@ const Fleet = (): ReactNode => {
       title={strings.TITLE}
       actions={can('fleet') && (
         <>
-          <Button variant="outlined" startIcon={<UploadFileOutlined />} onClick={() => setFilters({ import: 'csv' })}>{strings.IMPORT}</Button>
+          <Button variant="outlined" startIcon={<UploadFileOutlined />} onClick={() => setFilters({ import: 'csv' })}>
+            {strings.IMPORT}
+          </Button>
           <AddButton dialog={(close) => <CarDialog onClose={close} />}>{strings.ADD}</AddButton>
         </>
       )}

@@ -38,14 +38,15 @@ const Zones = (): ReactNode => {
   }
   const setOutline = (outline?: Area): void => setDraft({ ...draft, outline })
 
-  const actions = (
+  const exportButton = <Button variant="outlined" href={urlOf(officeZoneApi.export)}>{strings.EXPORT}</Button>
+  const actions = can('fleet') ? (
     <>
-      {can('fleet') && <DialogButton dialog={(close) => <BaseMapDialog onClose={close} />}>{strings.BASE_MAP}</DialogButton>}
-      {can('fleet') && <DialogButton variant="outlined" dialog={(close) => <ZoneImportDialog onClose={close} />}>{strings.IMPORT}</DialogButton>}
-      <Button variant="outlined" href={urlOf(officeZoneApi.export)}>{strings.EXPORT}</Button>
-      {can('fleet') && <Button variant="contained" startIcon={<PolylineOutlined />} onClick={() => setDraft({})}>{strings.DRAW}</Button>}
+      <DialogButton dialog={(close) => <BaseMapDialog onClose={close} />}>{strings.BASE_MAP}</DialogButton>
+      <DialogButton variant="outlined" dialog={(close) => <ZoneImportDialog onClose={close} />}>{strings.IMPORT}</DialogButton>
+      {exportButton}
+      <Button variant="contained" startIcon={<PolylineOutlined />} onClick={() => setDraft({})}>{strings.DRAW}</Button>
     </>
-  )
+  ) : exportButton
 
   return (
     <Page title={strings.TITLE} actions={!draft && actions}>

@@ -6,9 +6,7 @@ import type { CarRow } from '../fleet/tables'
 import { listPage } from '../lists'
 
 const PAPERS = ['plate', 'plateKey', 'model', 'class', 'body', 'telematicsId', 'fullRangeKm', 'fuelPinSealed'] as const
-const RECORD = ['id', 'state', 'hold', ...PAPERS] as const
 
-export type CarRecord = Pick<CarRow, typeof RECORD[number]>
 export type PapersRow = Insertable<Tables['cars']>
 
 const STANDING = sql<FleetStanding>`CASE WHEN hold = 'retired' THEN hold ELSE state END`
@@ -33,11 +31,11 @@ export const listSpots = (db: Db): Promise<CarSpot[]> => db.selectFrom('cars')
   .orderBy('plateKey')
   .execute()
 
-export const listRecords = (db: Db): Promise<CarRecord[]> => db.selectFrom('cars').select(RECORD).execute()
+export const listAll = (db: Db): Promise<CarRow[]> => db.selectFrom('cars').selectAll().execute()
 
 /** Another car that has this one's plate or its telematics unit. */
-export const findRival = (db: Db, car: PapersRow): Promise<CarRecord | undefined> => db.selectFrom('cars')
-  .select(RECORD)
+export const findRival = (db: Db, car: PapersRow): Promise<CarRow | undefined> => db.selectFrom('cars')
+  .selectAll()
   .where('id', '<>', car.id)
   .where((where) => where.or({ plateKey: car.plateKey, telematicsId: car.telematicsId }))
   .executeTakeFirst()
@@ -46,8 +44,8 @@ export const findRival = (db: Db, car: PapersRow): Promise<CarRecord | undefined
 export const lockPapers = (db: Db): Promise<unknown> => sql`SELECT pg_advisory_xact_lock(hashtext('car papers'))`.execute(db)
 
 /** In the order of their ids, as telemetry takes them. */
-export const lockCars = (db: Db, ids: string[]): Promise<unknown> =>
-  db.selectFrom('cars').select('id').where('id', '=', sql<string>`ANY(${ids})`).orderBy('id').forUpdate().execute()
+export const lockCars = (db: Db, ids: string[]): Promise<CarRow[]> =>
+  db.selectFrom('cars').selectAll().where('id', '=', sql<string>`ANY(${ids})`).orderBy('id').forUpdate().execute()
 
 /** Adds the cars that are new. Of the others it changes only the papers. */
 export const savePapers = (db: Db, cars: PapersRow[]): Promise<unknown> => db.insertInto('cars')

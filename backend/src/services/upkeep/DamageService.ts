@@ -7,7 +7,7 @@ import newId from '../../utils/newId'
 import { type Context, inTransaction, type Tx } from '../context'
 import * as AuditService from '../staff/AuditService'
 
-export type Decision = Exclude<DamageStatus, 'reported'>
+type Decision = Exclude<DamageStatus, 'reported'>
 
 const DECISIONS: Record<Decision, { from: DamageStatus[], action: AuditAction }> = {
   known: { from: ['reported'], action: 'damage.add' },
@@ -51,7 +51,8 @@ export const listOfCar = async (ctx: Context, id: string): Promise<Damage[]> =>
 
 export const listForDriver = async (ctx: Context, userId: string, rentalId: string): Promise<KnownDamage[]> => {
   const { carId } = orNotFound(await damageModel.findCarOfRental(ctx.db, rentalId, userId))
-  return (await listOfCar(ctx, carId)).flatMap(({ id, status, note, createdAt }) => (status === 'known' && note ? { id, note, createdAt } : []))
+  const register = await listOfCar(ctx, carId)
+  return register.flatMap(({ id, status, note, createdAt }) => (status === 'known' && note ? { id, note, createdAt } : []))
 }
 
 export const photoOf = async (ctx: Context, id: string): Promise<Buffer> =>

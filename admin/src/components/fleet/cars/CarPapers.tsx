@@ -21,7 +21,9 @@ const CarPapers = ({ car }: { car: FleetCar }): ReactNode => {
         <>
           {can('staff') && <Button size="small" component={Link} to={`/audit?subjectId=${car.id}`}>{strings.HISTORY}</Button>}
           {car.hold !== 'retired' && <HoldButton car={car} move="retire" size="small" color="error" />}
-          <DialogButton size="small" variant="outlined" dialog={(close) => <CarDialog car={car} onClose={close} />}>{common.EDIT}</DialogButton>
+          <DialogButton size="small" variant="outlined" dialog={(close) => <CarDialog car={car} onClose={close} />}>
+            {common.EDIT}
+          </DialogButton>
         </>
       )}
     >

@@ -16,8 +16,9 @@ const Holder = ({ when, custody }: { when: keyof CustodyAround, custody: Custody
   const { format } = useOffice()
   const { rentalId, number, from, until, driver } = custody
   const rentalPage = pageOf({ kind: 'rental', id: rentalId })
+  const ground = when === 'during' ? colours.brandTint : undefined
   return (
-    <Stack direction="row" alignItems="center" gap={1.5} px={2} py={1.5} borderRadius={4} bgcolor={when === 'during' ? colours.brandTint : undefined}>
+    <Stack direction="row" alignItems="center" gap={1.5} px={2} py={1.5} borderRadius={4} bgcolor={ground}>
       <Box flex={1}>
         <Typography variant="body2" color="textSecondary">{strings.WHEN[when]}</Typography>
         <Typography fontWeight={700}>
@@ -39,7 +40,10 @@ const CustodyLookup = ({ carId }: { carId: string }): ReactNode => {
     setFound(await call(officeCarApi.custody, { params: { id: carId }, query }))
   }
   return (
-    <Panel title={strings.TITLE} actions={<Button size="small" component={Link} to={`/rentals?carId=${carId}`}>{strings.ALL_RENTALS}</Button>}>
+    <Panel
+      title={strings.TITLE}
+      actions={<Button size="small" component={Link} to={`/rentals?carId=${carId}`}>{strings.ALL_RENTALS}</Button>}
+    >
       <Form schema={officeCarApi.custody.query} onSubmit={lookUp} footer={null}>
         <Stack direction="row" alignItems="start" gap={1.5} pt={0.5}>
           <DateTimeInput name="at" label={strings.TIME} hint={strings.TIME_HINT} />

@@ -23,6 +23,7 @@ const Entry = ({ carId, damage }: { carId: string, damage: Damage }): ReactNode 
   const { can, format } = useOffice()
   const { id, status, source, note, driverNote, hasPhoto, rental, createdAt, changedAt } = damage
   const past = status === 'repaired' || status === 'dismissed'
+  const acceptance = (close: () => void): ReactNode => <DamageNoteDialog carId={carId} report={damage} onClose={close} />
   const origin = strings.SOURCES[source]
   return (
     <Stack component="li" direction="row" alignItems="center" gap={1.5} py={1.5} borderTop={`1px solid ${colours.line}`}>
@@ -41,9 +42,7 @@ const Entry = ({ carId, damage }: { carId: string, damage: Damage }): ReactNode 
         <Stack direction="row" gap={0.5}>
           <DamageOutcomeButton id={id} outcome="dismiss" />
           {status === 'known' ? <DamageOutcomeButton id={id} outcome="repair" /> : (
-            <DialogButton size="small" variant="contained" dialog={(close) => <DamageNoteDialog carId={carId} report={damage} onClose={close} />}>
-              {strings.ACCEPT}
-            </DialogButton>
+            <DialogButton size="small" variant="contained" dialog={acceptance}>{strings.ACCEPT}</DialogButton>
           )}
         </Stack>
       )}
@@ -64,9 +63,9 @@ const DamageRegister = ({ carId }: { carId: string }): ReactNode => {
       )}
     >
       <Loaded query={register}>
-        {(entries) => (entries.length === 0
-          ? <Typography variant="body2" color="textSecondary">{strings.NONE}</Typography>
-          : <Box component="ul" m={0} mb={-1.5} p={0}>{entries.map((entry) => <Entry key={entry.id} carId={carId} damage={entry} />)}</Box>)}
+        {(entries) => (entries.length === 0 ? <Typography variant="body2" color="textSecondary">{strings.NONE}</Typography> : (
+          <Box component="ul" m={0} mb={-1.5} p={0}>{entries.map((entry) => <Entry key={entry.id} carId={carId} damage={entry} />)}</Box>
+        ))}
       </Loaded>
     </Panel>
   )

@@ -32,11 +32,21 @@ const FuelGauge = ({ percent }: { percent: number }): ReactNode => (
 const FleetList = (): ReactNode => {
   const { format } = useOffice()
   const columns: GridColDef<FleetCar>[] = [
-    { field: 'plate', headerName: strings.PLATE, width: 130, renderCell: ({ row }) => <PageLink to={pageOfCar(row)}>{row.plate}</PageLink> },
+    {
+      field: 'plate',
+      headerName: strings.PLATE,
+      width: 130,
+      renderCell: ({ row }) => <PageLink to={pageOfCar(row)}>{row.plate}</PageLink>,
+    },
     { field: 'model', headerName: strings.MODEL, flex: 1, minWidth: 170 },
     { field: 'class', headerName: strings.CLASS, width: 120, renderCell: ({ row }) => <TermChip term="carClass" value={row.class} /> },
     { field: 'state', headerName: strings.STATE, flex: 1.4, minWidth: 290, renderCell: ({ row }) => <CarStanding car={row} /> },
-    { field: 'fuelPct', headerName: strings.FUEL, width: 140, renderCell: ({ row }) => row.reportedAt && <FuelGauge percent={row.fuelPct} /> },
+    {
+      field: 'fuelPct',
+      headerName: strings.FUEL,
+      width: 140,
+      renderCell: ({ row }) => row.reportedAt && <FuelGauge percent={row.fuelPct} />,
+    },
     {
       field: 'reportedAt',
       headerName: strings.LAST_REPORT,

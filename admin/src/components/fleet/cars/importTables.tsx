@@ -1,4 +1,3 @@
-import type { Tone } from '@hvilina/theme'
 import type { CarImport, ImportedCar, ImportEffect } from '@hvilina/types'
 import { Stack } from '@mui/material'
 import type { GridColDef } from '@mui/x-data-grid'
@@ -9,7 +8,7 @@ import { strings as cars } from '@/lang/fleet/cars'
 import { strings } from '@/lang/fleet/imports'
 import { terms } from '@/lang/terms'
 
-const EFFECT_TONES: Record<ImportEffect, Tone | undefined> = { added: 'success', changed: 'brand', unchanged: undefined, retired: 'warning' }
+const EFFECT_TONES = { added: 'success', changed: 'brand', unchanged: undefined, retired: 'warning' } as const
 
 /** A long table scrolls by itself, so that the dialog's buttons stay in sight. */
 const BOUNDED = { '& > :last-child': { maxHeight: '42vh' } }

@@ -13,8 +13,10 @@ import { strings as common } from '@/lang/common'
 import { strings } from '@/lang/fleet/zones'
 import { call, upload } from '@/services/apiClient'
 
+const RULE = `1px solid ${colours.line}`
+
 const Row = ({ title, note, children }: { title: string, note: string, children: ReactNode }): ReactNode => (
-  <Stack role="group" aria-label={title} direction="row" alignItems="center" flexWrap="wrap" gap={1} py={1.5} borderTop={`1px solid ${colours.line}`}>
+  <Stack role="group" aria-label={title} direction="row" alignItems="center" flexWrap="wrap" gap={1} py={1.5} borderTop={RULE}>
     <Box flex={1} minWidth={0}>
       <Typography variant="h3">{title}</Typography>
       <Typography variant="body2" color="textSecondary" noWrap>{note}</Typography>

@@ -30,7 +30,11 @@ const ZoneGroup = ({ kind, zones, onShow, onEdit }: ZoneListProps & { kind: Zone
           <ListItemButton onClick={() => onShow(zone)} sx={{ px: 1, borderRadius: 3 }}>
             <Typography fontSize="0.875rem" fontWeight={600} noWrap>{zone.name}</Typography>
           </ListItemButton>
-          {onEdit && <IconButton aria-label={strings.EDIT_ZONE(zone.name)} onClick={() => onEdit(zone)}><EditOutlined fontSize="small" /></IconButton>}
+          {onEdit && (
+            <IconButton aria-label={strings.EDIT_ZONE(zone.name)} onClick={() => onEdit(zone)}>
+              <EditOutlined fontSize="small" />
+            </IconButton>
+          )}
         </ListItem>
       ))}
     </List>

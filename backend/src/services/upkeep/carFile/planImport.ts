@@ -1,16 +1,18 @@
 import { plateKey } from '@hvilina/format'
 import type { CarImport, CarPapers, ImportEffect } from '@hvilina/types'
 import type { Voice } from '../../../lang/i18n'
-import type { CarRecord } from '../../../models/upkeep/fleetModel'
+import type { CarRow } from '../../../models/fleet/tables'
+import inTurns from '../../../utils/inTurns'
 import type { Vault } from '../../../utils/vault'
+import { isRented } from '../../cars/carStates'
 import { type FiledPapers, readPapers } from './readPapers'
 import type { TableRow } from './readTable'
 
-export interface ImportStep {
+interface ImportStep {
   row: number
   effect: ImportEffect
   papers: CarPapers
-  known: CarRecord | undefined
+  known: CarRow | undefined
 }
 
 export interface ImportPlan {
@@ -20,7 +22,7 @@ export interface ImportPlan {
 
 const COMPARED = ['model', 'class', 'body', 'telematicsId', 'fullRangeKm'] as const
 
-const effectOf = (papers: CarPapers, known: CarRecord | undefined, vault: Vault): ImportEffect => {
+const effectOf = (papers: CarPapers, known: CarRow | undefined, vault: Vault): ImportEffect => {
   if (!known) {
     return 'added'
   }
@@ -32,11 +34,11 @@ const effectOf = (papers: CarPapers, known: CarRecord | undefined, vault: Vault)
 }
 
 /** Commands must reach the unit that a rental began with. */
-export const swapsUnitMidRental = (known: CarRecord, { telematicsId }: FiledPapers): boolean =>
-  known.telematicsId !== telematicsId && (known.state === 'booked' || known.state === 'in_trip')
+export const swapsUnitMidRental = (known: CarRow, { telematicsId }: FiledPapers): boolean =>
+  known.telematicsId !== telematicsId && isRented(known)
 
 /** Holds the rows of a file against each other and against the fleet on record. */
-export const planImport = (rows: TableRow[], fleet: CarRecord[], vault: Vault, voice: Voice): ImportPlan => {
+export const planImport = async (rows: TableRow[], fleet: CarRow[], vault: Vault, voice: Voice): Promise<ImportPlan> => {
   const byPlate = new Map(fleet.map((car) => [car.plateKey, car]))
   const byUnit = new Map(fleet.map((car) => [car.telematicsId, car]))
   const plateRows = new Map<string, number>()
@@ -48,7 +50,7 @@ export const planImport = (rows: TableRow[], fleet: CarRecord[], vault: Vault, v
     return earlier ? voice.say('carFile.fault.repeated', { value, row: earlier }) : undefined
   }
 
-  const clashesOf = (papers: FiledPapers, known: CarRecord | undefined, row: number): string[] => {
+  const clashesOf = (papers: FiledPapers, known: CarRow | undefined, row: number): string[] => {
     const fitted = byUnit.get(papers.telematicsId)
     return [
       repeatOf(plateRows, plateKey(papers.plate), papers.plate, row),
@@ -59,7 +61,7 @@ export const planImport = (rows: TableRow[], fleet: CarRecord[], vault: Vault, v
   }
 
   const plan: ImportPlan = { steps: [], faults: [] }
-  for (const tableRow of rows) {
+  for await (const tableRow of inTurns(rows)) {
     const { row } = tableRow
     const { papers: filed, faults: own } = readPapers(tableRow, voice)
     const known = filed && byPlate.get(plateKey(filed.plate))

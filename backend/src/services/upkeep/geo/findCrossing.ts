@@ -1,7 +1,7 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises'
 import type { Position } from '@hvilina/types'
 import Flatbush from 'flatbush'
 import { orient2d } from 'robust-predicates'
+import inTurns from '../../../utils/inTurns'
 
 interface Edge {
   from: Position
@@ -9,8 +9,6 @@ interface Edge {
   ring: Position[]
   place: number
 }
-
-const EDGES_PER_TURN = 100
 
 const edgesOf = (ring: Position[]): Edge[] => ring.slice(1).map((to, place) => ({ from: ring[place] as Position, to, ring, place }))
 
@@ -45,13 +43,10 @@ export const findCrossing = async (rings: Position[][]): Promise<Position | null
   edges.forEach((edge) => boxes.add(...boxOf(edge)))
   boxes.finish()
 
-  for (const [index, edge] of edges.entries()) {
+  for await (const [index, edge] of inTurns(edges.entries())) {
     const [clashing] = boxes.search(...boxOf(edge), (other) => other > index && clash(edge, edges[other] as Edge))
     if (clashing !== undefined) {
       return meetingPoint(edge, edges[clashing] as Edge)
-    }
-    if ((index + 1) % EDGES_PER_TURN === 0) {
-      await letOthersRun()
     }
   }
   return null

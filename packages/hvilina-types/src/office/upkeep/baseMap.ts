@@ -59,7 +59,7 @@ export const baseMapApi = {
     path: '/office/base-map/layers/:kind',
     summary: 'Put a GeoJSON file in place of a layer',
     query: reasonedSchema,
-    uploadBytes: 8 * 1024 * 1024,
+    uploadBytes: 4 * 1024 * 1024,
   },
   removeLayer: { ...ofLayer, path: '/office/base-map/layers/:kind/removal', summary: 'Delete a layer', body: reasonedSchema },
 } as const satisfies Api

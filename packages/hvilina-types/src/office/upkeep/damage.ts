@@ -31,7 +31,7 @@ export const damageNoteSchema = z.object({ note: textSchema(200).min(3) })
 const action = { method: 'post', params: byIdSchema } as const
 
 export const damageApi = {
-  list: { method: 'get', path: '/office/cars/:id/damage', summary: 'The damage of a car', params: byIdSchema, reply: z.array(damageSchema) },
+  list: { method: 'get', path: '/office/cars/:id/damage', summary: 'A car\'s damage', params: byIdSchema, reply: z.array(damageSchema) },
   record: { ...action, path: '/office/cars/:id/damage', summary: 'Record damage that staff found', body: damageNoteSchema },
   accept: { ...action, path: '/office/damage/:id/acceptance', summary: 'Make a driver\'s report known damage', body: damageNoteSchema },
   dismiss: { ...action, path: '/office/damage/:id/dismissal', summary: 'Dismiss a report, or a wrong entry', body: reasonedSchema },
