@@ -3,7 +3,7 @@ import type { Point } from '@hvilina/types'
 import L from 'leaflet'
 import { textElement } from './elements'
 
-export interface DotStyle<Dot> {
+interface DotStyle<Dot> {
   scheme: Scheme
   colourOf: (dot: Dot) => string
   /** Shown on hover. */
@@ -11,12 +11,18 @@ export interface DotStyle<Dot> {
   onPick: (dot: Dot) => void
 }
 
-/** How far the canvas reaches beyond each edge of the view, as a share of it: a pan uncovers dots that are already painted. */
-const OVERHANG = 0.4
-/** How near the pointer must come to a dot, in pixels. */
-const REACH_PX = 8
+/** A dot and its place in pixels at zoom 0. */
+interface Projected<Dot> {
+  dot: Dot
+  at: L.Point
+}
 
-const sizeAt = (zoom: number): number => Math.round(Math.min(16, Math.max(9, 2 * zoom - 14)))
+const TILE_PX = 192
+/** Canvas pixels to a CSS pixel. */
+const DENSITY = 2
+/** No dot is wider, and the pointer finds one from half as far. */
+const WIDEST_PX = 16
+const DOTS_PER_FRAME = 200
 
 const stampOf = (fill: string, ring: string, size: number): HTMLCanvasElement => {
   const stamp = Object.assign(document.createElement('canvas'), { width: size, height: size })
@@ -30,89 +36,96 @@ const stampOf = (fill: string, ring: string, size: number): HTMLCanvasElement =>
   return stamp
 }
 
-/** A whole fleet stamped onto one canvas. A Leaflet shape for each car is too slow with thousands. */
-export class Dots<Dot extends Point> extends L.Layer {
-  private readonly canvas = L.DomUtil.create('canvas', 'leaflet-image-layer leaflet-zoom-animated')
+/**
+ * A whole fleet, stamped onto canvas tiles. Panning moves finished pictures, and new positions are painted one tile a frame,
+ * so no frame has to draw thousands of cars.
+ */
+export class Dots<Dot extends Point> extends L.GridLayer {
   private readonly tooltip = L.tooltip({ direction: 'top', offset: [0, -4] })
-  private dots: Dot[] = []
-  /** The dots on the canvas, each with its layer point. */
-  private painted: [Dot, L.Point][] = []
-  /** Where the canvas begins, and the zoom that it was painted at. */
-  private corner = { place: L.latLng(0, 0), zoom: 0 }
+  private readonly tiles = new Map<HTMLCanvasElement, L.Coords>()
+  private readonly stale = new Set<HTMLCanvasElement>()
+  private dots: Projected<Dot>[] = []
+  private frame = 0
 
   constructor(private readonly style: DotStyle<Dot>) {
-    super()
+    super({ pane: 'markerPane', tileSize: TILE_PX, maxZoom: 19, updateWhenIdle: false, updateWhenZooming: false })
+    this.on('tileunload', ({ tile }: { tile: HTMLElement }) => this.tiles.delete(tile as HTMLCanvasElement))
+    this.on('remove', () => this.tooltip.remove())
   }
 
   show(dots: Dot[]): void {
-    this.dots = dots
-    if (this._map) {
-      this.paint()
-    }
-  }
-
-  override onAdd(): this {
-    this.getPane('markerPane')?.append(this.canvas)
-    this.paint()
-    return this
-  }
-
-  override onRemove(): this {
-    this.canvas.remove()
-    this.tooltip.remove()
-    return this
+    this.dots = dots.map((dot) => ({ dot, at: L.CRS.EPSG3857.latLngToPoint(dot, 0) }))
+    this.repaint(this.tiles.keys())
   }
 
   override getEvents(): Record<string, L.LeafletEventHandlerFn> {
-    return {
-      moveend: () => this.paint(),
-      zoom: () => this.stretch(this._map.getCenter(), this._map.getZoom()),
-      zoomanim: (event) => this.stretch((event as L.ZoomAnimEvent).center, (event as L.ZoomAnimEvent).zoom),
-      mousemove: (event) => this.label((event as L.LeafletMouseEvent).originalEvent.buttons ? undefined : this.dotUnder(event)),
+    const own: L.LeafletEventHandlerFnMap = {
+      zoomend: () => this.repaint(this.tiles.keys()),
+      mousemove: ({ latlng, originalEvent }) => this.label(originalEvent.buttons ? undefined : this.dotNear(latlng)),
       mouseout: () => this.label(undefined),
-      click: (event) => {
-        const dot = this.dotUnder(event)
+      click: ({ latlng }) => {
+        const dot = this.dotNear(latlng)
         return dot && this.style.onPick(dot)
       },
     }
+    return { ...super.getEvents?.(), ...own as Record<string, L.LeafletEventHandlerFn> }
   }
 
-  private paint(): void {
-    const { _map: map, canvas, style } = this
-    const origin = map.containerPointToLayerPoint(map.getSize().multiplyBy(-OVERHANG)).round()
-    const extent = map.getSize().multiplyBy(1 + 2 * OVERHANG).round()
-    const area = L.latLngBounds(map.layerPointToLatLng(origin), map.layerPointToLatLng(origin.add(extent)))
-    this.corner = { place: area.getNorthWest(), zoom: map.getZoom() }
-    this.painted = this.dots
-      .filter(({ lat, lng }) => area.contains(L.latLng(lat, lng)))
-      .map((dot) => [dot, map.latLngToLayerPoint(dot)])
+  protected override createTile(coords: L.Coords): HTMLElement {
+    const tile = Object.assign(document.createElement('canvas'), { width: TILE_PX * DENSITY, height: TILE_PX * DENSITY })
+    this.tiles.set(tile, coords)
+    this.repaint([tile])
+    return tile
+  }
 
-    Object.assign(canvas, { width: extent.x * devicePixelRatio, height: extent.y * devicePixelRatio })
-    Object.assign(canvas.style, { width: `${extent.x}px`, height: `${extent.y}px` })
-    L.DomUtil.setPosition(canvas, origin)
+  private repaint(tiles: Iterable<HTMLCanvasElement>): void {
+    [...tiles].forEach((tile) => this.stale.add(tile))
+    this.frame ||= requestAnimationFrame(() => this.paintNext())
+  }
 
-    const context = canvas.getContext('2d')
-    const size = Math.round(sizeAt(map.getZoom()) * devicePixelRatio)
-    const stamps: Record<string, HTMLCanvasElement> = {}
-    // On whole pixels a stamp is copied, not resampled.
-    const edge = (centre: number): number => Math.round(centre * devicePixelRatio - size / 2)
-    for (const [dot, { x, y }] of this.painted) {
-      const colour = style.colourOf(dot)
-      stamps[colour] ??= stampOf(colour, palettes[style.scheme].surface, size)
-      context?.drawImage(stamps[colour], edge(x - origin.x), edge(y - origin.y))
+  /** Tiles with few dots share a frame. */
+  private paintNext(): void {
+    this.frame = 0
+    let stamped = 0
+    for (const tile of this.stale) {
+      if (stamped > DOTS_PER_FRAME) {
+        return this.repaint([])
+      }
+      const coords = this.tiles.get(tile)
+      stamped += coords ? this.paint(tile, coords) : 0
+      this.stale.delete(tile)
     }
   }
 
-  /** During a zoom the last picture is scaled along with the map. */
-  private stretch(centre: L.LatLng, zoom: number): void {
-    const { _map: map, canvas, corner } = this
-    const inView = map.project(corner.place, zoom).subtract(map.project(centre, zoom)).add(map.getSize().divideBy(2))
-    L.DomUtil.setTransform(canvas, map.containerPointToLayerPoint(inView), map.getZoomScale(zoom, corner.zoom))
+  /** Returns how many dots the tile holds. */
+  private paint(tile: HTMLCanvasElement, coords: L.Coords): number {
+    const { scheme, colourOf } = this.style
+    const zoom = this._map.getZoom()
+    const scale = 2 ** coords.z
+    const origin = coords.multiplyBy(TILE_PX)
+    // Dots grow a little as the map comes closer. Between whole zoom levels Leaflet stretches the tile, which is undone here.
+    const size = Math.ceil(Math.min(WIDEST_PX, Math.max(9, 2 * zoom - 14)) * DENSITY * 2 ** (Math.round(zoom) - zoom))
+    const dots = this.dotsAround(origin.add([TILE_PX / 2, TILE_PX / 2]).divideBy(scale), (TILE_PX / 2 + WIDEST_PX) / scale)
+
+    const context = tile.getContext('2d') as CanvasRenderingContext2D
+    const stamps: Record<string, HTMLCanvasElement> = {}
+    context.clearRect(0, 0, tile.width, tile.height)
+    for (const { dot, at } of dots) {
+      const colour = colourOf(dot)
+      stamps[colour] ??= stampOf(colour, palettes[scheme].surface, size)
+      context.drawImage(stamps[colour], (at.x * scale - origin.x) * DENSITY - size / 2, (at.y * scale - origin.y) * DENSITY - size / 2)
+    }
+    return dots.length
   }
 
-  private dotUnder(event: L.LeafletEvent): Dot | undefined {
-    const gap = ([, point]: [Dot, L.Point]): number => point.distanceTo((event as L.LeafletMouseEvent).layerPoint)
-    return this.painted.filter((entry) => gap(entry) <= REACH_PX).sort((a, b) => gap(a) - gap(b))[0]?.[0]
+  private dotsAround({ x, y }: L.Point, reach: number): Projected<Dot>[] {
+    return this.dots.filter(({ at }) => Math.abs(at.x - x) <= reach && Math.abs(at.y - y) <= reach)
+  }
+
+  private dotNear(place: L.LatLng): Dot | undefined {
+    const pointer = this._map.project(place, 0)
+    return this.dotsAround(pointer, WIDEST_PX / 2 / 2 ** this._map.getZoom())
+      .sort((a, b) => a.at.distanceTo(pointer) - b.at.distanceTo(pointer))[0]?.dot
   }
 
   private label(dot: Dot | undefined): void {

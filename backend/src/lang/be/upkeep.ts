@@ -48,7 +48,7 @@ export const upkeep: Translation<typeof english> = {
   'carFile.fault.model': '«%{value}» — не мадэль. Трэба ад 2 да 60 друкаваных сімвалаў.',
   'carFile.fault.class': '«%{value}» — не клас. Пазначце эканом, камфорт або прэміум.',
   'carFile.fault.body': '«%{value}» — не тып кузава. Пазначце хэтчбек, седан або красовер.',
-  'carFile.fault.telematicsId': '«%{value}» — не ID тэлематыкі. Дапушчальна да 64 лацінскіх літар, лічбаў, злучкоў, двукроп’яў і падкрэсліванняў.',
+  'carFile.fault.telematicsId': '«%{value}» — не ID тэлематыкі. Дапушчальна да 64 лацінскіх літар, лічбаў, злучкоў і падкрэсліванняў.',
   'carFile.fault.fullRangeKm': '«%{value}» — не запас ходу. Пазначце кіламетры на поўным баку, ад %{min} да %{max}.',
   'carFile.fault.fuelPin': 'У PIN паліўнай карты чатыры лічбы. Калі табліца прыбрала нулі ў пачатку, задайце слупку тэкставы фармат.',
   'zoneFile.unnamed': 'Зона %{number}',

@@ -45,7 +45,7 @@ export const upkeep = {
   'carFile.fault.model': '“%{value}” is not a model. Use 2 to 60 printable characters.',
   'carFile.fault.class': '“%{value}” is not a class. Use economy, comfort or premium.',
   'carFile.fault.body': '“%{value}” is not a body. Use hatchback, saloon or SUV.',
-  'carFile.fault.telematicsId': '“%{value}” is not a telematics ID. Use up to 64 Latin letters, digits, hyphens, colons and underscores.',
+  'carFile.fault.telematicsId': '“%{value}” is not a telematics ID. Use up to 64 Latin letters, digits, hyphens and underscores.',
   'carFile.fault.fullRangeKm': '“%{value}” is not a range. Give the kilometres on a full tank, from %{min} to %{max}.',
   'carFile.fault.fuelPin': 'A fuel card PIN has four digits. If the spreadsheet dropped its leading zeros, format the column as text.',
   'zoneFile.unnamed': 'Zone %{number}',

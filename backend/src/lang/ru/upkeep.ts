@@ -48,7 +48,7 @@ export const upkeep: Translation<typeof english> = {
   'carFile.fault.model': '«%{value}» — не модель. Нужно от 2 до 60 печатных символов.',
   'carFile.fault.class': '«%{value}» — не класс. Укажите эконом, комфорт или премиум.',
   'carFile.fault.body': '«%{value}» — не тип кузова. Укажите хэтчбек, седан или кроссовер.',
-  'carFile.fault.telematicsId': '«%{value}» — не ID телематики. Допустимо до 64 латинских букв, цифр, дефисов, двоеточий и подчёркиваний.',
+  'carFile.fault.telematicsId': '«%{value}» — не ID телематики. Допустимо до 64 латинских букв, цифр, дефисов и подчёркиваний.',
   'carFile.fault.fullRangeKm': '«%{value}» — не запас хода. Укажите километры на полном баке, от %{min} до %{max}.',
   'carFile.fault.fuelPin': 'В PIN топливной карты четыре цифры. Если таблица убрала нули в начале, задайте столбцу текстовый формат.',
   'zoneFile.unnamed': 'Зона %{number}',

@@ -18,8 +18,8 @@ export const carPapersSchema = z.object({
   model: textSchema(60).min(2),
   class: carClassSchema,
   body: carBodySchema,
-  /** It becomes part of MQTT topics, so it holds no `/`, `+` or `#`. */
-  telematicsId: z.string().trim().regex(/^\w[\w:-]{0,63}$/),
+  /** It is a login at the broker and part of MQTT topics, so it holds no `:`, `/`, `+` or `#`. */
+  telematicsId: z.string().trim().regex(/^\w[\w-]{0,63}$/),
   fullRangeKm: z.int().min(FULL_RANGE_KM.min).max(FULL_RANGE_KM.max),
   /** Left out, the stored one stays; null removes it. */
   fuelPin: fuelPinSchema.nullish(),
