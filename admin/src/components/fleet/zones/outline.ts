@@ -8,8 +8,10 @@ import { colours } from '@/config/theme'
 import { useMap } from '@/context/MapContext'
 import { language } from '@/utils/language'
 
-// Otherwise Geoman gives an editor to every shape on every map, each of the fleet's dots included.
+// Otherwise Geoman gives an editor to every shape on every map.
 L.PM.setOptIn(true)
+// Its handles are markers that answer only to a pointer, so they must not pose as buttons for the keyboard.
+L.Marker.mergeOptions({ keyboard: false })
 
 const INK = { color: colours.premium, weight: 2.5, fillOpacity: 0.12 }
 /** A border has thousands of corners. Only those nearest the pointer get a handle. */
