@@ -2,6 +2,7 @@ import { palettes, type Scheme } from '@hvilina/theme'
 import type { Point } from '@hvilina/types'
 import L from 'leaflet'
 import { textElement } from './elements'
+import { paintTile } from './paintTile'
 
 interface DotStyle<Dot> {
   scheme: Scheme
@@ -107,14 +108,14 @@ export class Dots<Dot extends Point> extends L.GridLayer {
     const size = Math.ceil(Math.min(WIDEST_PX, Math.max(9, 2 * zoom - 14)) * DENSITY * 2 ** (Math.round(zoom) - zoom))
     const dots = this.dotsAround(origin.add([TILE_PX / 2, TILE_PX / 2]).divideBy(scale), (TILE_PX / 2 + WIDEST_PX) / scale)
 
-    const context = tile.getContext('2d') as CanvasRenderingContext2D
     const stamps: Record<string, HTMLCanvasElement> = {}
-    context.clearRect(0, 0, tile.width, tile.height)
-    for (const { dot, at } of dots) {
+    // On whole pixels a stamp is copied, not resampled.
+    const edgeOf = (centre: number): number => Math.round(centre * DENSITY - size / 2)
+    paintTile(tile, (context) => dots.forEach(({ dot, at }) => {
       const colour = colourOf(dot)
       stamps[colour] ??= stampOf(colour, palettes[scheme].surface, size)
-      context.drawImage(stamps[colour], (at.x * scale - origin.x) * DENSITY - size / 2, (at.y * scale - origin.y) * DENSITY - size / 2)
-    }
+      context.drawImage(stamps[colour], edgeOf(at.x * scale - origin.x), edgeOf(at.y * scale - origin.y))
+    }))
     return dots.length
   }
 

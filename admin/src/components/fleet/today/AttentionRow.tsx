@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@hvilina/rules'
 import { type AttentionItem, type AttentionKind, todayApi } from '@hvilina/types'
 import CarCrashOutlined from '@mui/icons-material/CarCrashOutlined'
 import CreditCardOffOutlined from '@mui/icons-material/CreditCardOffOutlined'
@@ -13,7 +12,7 @@ import SensorsOffOutlined from '@mui/icons-material/SensorsOffOutlined'
 import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined'
 import WrongLocationOutlined from '@mui/icons-material/WrongLocationOutlined'
 import { Box, Button, Stack, type SvgIcon, Typography } from '@mui/material'
-import { type ReactNode, useId } from 'react'
+import { memo, type ReactNode, useId } from 'react'
 import { Link } from 'react-router-dom'
 import DialogButton from '@/components/forms/DialogButton'
 import ReasonDialog from '@/components/forms/ReasonDialog'
@@ -71,13 +70,12 @@ const CloseAlert = ({ id, title }: { id: string, title: string }): ReactNode => 
   </DialogButton>
 )
 
-const AttentionRow = ({ item, now, onCarPage }: { item: AttentionItem, now: string, onCarPage: boolean }): ReactNode => {
+const AttentionRow = ({ item, ageMin, onCarPage }: { item: AttentionItem, ageMin: number | null, onCarPage: boolean }): ReactNode => {
   const { can, format } = useOffice()
   const textId = useId()
-  const { kind, alertId, carId, plate, rentalId, problem, since } = item
+  const { kind, alertId, carId, plate, rentalId, problem } = item
   const { Icon, urgent, ofRental = problem?.outcome === 'review' } = KINDS[kind]
-  const age = since && format.duration(Math.max(1, Math.floor((Date.parse(now) - Date.parse(since)) / MINUTE_MS)))
-  const [title, note] = wordsOf(item, age)
+  const [title, note] = wordsOf(item, ageMin ? format.duration(ageMin) : null)
   const rentalPage = rentalId && can('drivers') && (ofRental || onCarPage) && pageOf({ kind: 'rental', id: rentalId })
   const page = rentalPage || (!onCarPage && pageOf({ kind: 'car', id: carId }))
 
@@ -99,4 +97,4 @@ const AttentionRow = ({ item, now, onCarPage }: { item: AttentionItem, now: stri
   )
 }
 
-export default AttentionRow
+export default memo(AttentionRow)

@@ -1,7 +1,10 @@
+import BarChartOutlined from '@mui/icons-material/BarChartOutlined'
 import { Box } from '@mui/material'
 import { BarChart } from '@mui/x-charts/BarChart'
 import type { ReactNode } from 'react'
+import Empty from '@/components/layout/Empty'
 import { colours } from '@/config/theme'
+import { strings } from '@/lang/fleet/today'
 
 export const BARS_HEIGHT = 184
 
@@ -17,6 +20,9 @@ export interface Bar {
 const Bars = ({ title, bars, show }: { title: string, bars: Bar[], show: (value: number) => string }): ReactNode => {
   const places = bars.map((_, place) => place)
   const inWords = bars.flatMap(({ name, value }) => (value ? `${name}: ${show(value)}` : []))
+  if (inWords.length === 0) {
+    return <Empty icon={<BarChartOutlined />} title={strings.NO_TRIPS} />
+  }
   return (
     <Box role="img" aria-label={[title, ...inWords].join('. ')} mx={-0.5}>
       <BarChart
