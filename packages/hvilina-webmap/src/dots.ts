@@ -2,7 +2,7 @@ import { palettes, type Scheme } from '@hvilina/theme'
 import type { Point } from '@hvilina/types'
 import L from 'leaflet'
 import { textElement } from './elements'
-import { paintTile } from './paintTile'
+import PaintedTiles, { type Sheet } from './PaintedTiles'
 
 interface DotStyle<Dot> {
   scheme: Scheme
@@ -18,50 +18,29 @@ interface Projected<Dot> {
   at: L.Point
 }
 
-const TILE_PX = 192
-/** Canvas pixels to a CSS pixel. */
-const DENSITY = 2
-/** No dot is wider, and the pointer finds one from half as far. */
-const WIDEST_PX = 16
-const DOTS_PER_FRAME = 200
+/** No dot has a larger radius, and the pointer finds one from this far. */
+const REACH_PX = 8
 
-const stampOf = (fill: string, ring: string, size: number): HTMLCanvasElement => {
-  const stamp = Object.assign(document.createElement('canvas'), { width: size, height: size })
-  const context = stamp.getContext('2d') as CanvasRenderingContext2D
-  for (const [colour, share] of [[ring, 0.5], [fill, 0.39]] as const) {
-    context.fillStyle = colour
-    context.beginPath()
-    context.arc(size / 2, size / 2, size * share, 0, 2 * Math.PI)
-    context.fill()
-  }
-  return stamp
-}
+/** Dots grow a little as the map comes closer. */
+const radiusAt = (zoom: number): number => Math.min(REACH_PX, Math.max(4, zoom - 7.5))
 
-/**
- * A whole fleet, stamped onto canvas tiles. Panning moves finished pictures, and new positions are painted one tile a frame,
- * so no frame has to draw thousands of cars.
- */
-export class Dots<Dot extends Point> extends L.GridLayer {
+/** A whole fleet on painted tiles. A Leaflet shape for each car is too slow with thousands. */
+export class Dots<Dot extends Point> extends PaintedTiles {
   private readonly tooltip = L.tooltip({ direction: 'top', offset: [0, -4] })
-  private readonly tiles = new Map<HTMLCanvasElement, L.Coords>()
-  private readonly stale = new Set<HTMLCanvasElement>()
   private dots: Projected<Dot>[] = []
-  private frame = 0
 
   constructor(private readonly style: DotStyle<Dot>) {
-    super({ pane: 'markerPane', tileSize: TILE_PX, maxZoom: 19, updateWhenIdle: false, updateWhenZooming: false })
-    this.on('tileunload', ({ tile }: { tile: HTMLElement }) => this.tiles.delete(tile as HTMLCanvasElement))
+    super({ pane: 'markerPane', maxZoom: 19 })
     this.on('remove', () => this.tooltip.remove())
   }
 
   show(dots: Dot[]): void {
     this.dots = dots.map((dot) => ({ dot, at: L.CRS.EPSG3857.latLngToPoint(dot, 0) }))
-    this.repaint(this.tiles.keys())
+    this.repaint()
   }
 
   override getEvents(): Record<string, L.LeafletEventHandlerFn> {
     const own: L.LeafletEventHandlerFnMap = {
-      zoomend: () => this.repaint(this.tiles.keys()),
       mousemove: ({ latlng, originalEvent }) => this.label(originalEvent.buttons ? undefined : this.dotNear(latlng)),
       mouseout: () => this.label(undefined),
       click: ({ latlng }) => {
@@ -69,63 +48,31 @@ export class Dots<Dot extends Point> extends L.GridLayer {
         return dot && this.style.onPick(dot)
       },
     }
-    return { ...super.getEvents?.(), ...own as Record<string, L.LeafletEventHandlerFn> }
+    return { ...super.getEvents(), ...own as Record<string, L.LeafletEventHandlerFn> }
   }
 
-  protected override createTile(coords: L.Coords): HTMLElement {
-    const tile = Object.assign(document.createElement('canvas'), { width: TILE_PX * DENSITY, height: TILE_PX * DENSITY })
-    this.tiles.set(tile, coords)
-    this.repaint([tile])
-    return tile
-  }
-
-  private repaint(tiles: Iterable<HTMLCanvasElement>): void {
-    [...tiles].forEach((tile) => this.stale.add(tile))
-    this.frame ||= requestAnimationFrame(() => this.paintNext())
-  }
-
-  /** Tiles with few dots share a frame. */
-  private paintNext(): void {
-    this.frame = 0
-    let stamped = 0
-    for (const tile of this.stale) {
-      if (stamped > DOTS_PER_FRAME) {
-        return this.repaint([])
-      }
-      const coords = this.tiles.get(tile)
-      stamped += coords ? this.paint(tile, coords) : 0
-      this.stale.delete(tile)
+  protected override paint({ context, origin, scale, zoom, stretch, viewWith }: Sheet): void {
+    const radius = radiusAt(zoom) / stretch
+    const disc = ({ x, y }: L.Point, share: number, colour: string): void => {
+      context.fillStyle = colour
+      context.beginPath()
+      context.arc(x * scale - origin.x, y * scale - origin.y, radius * share, 0, 2 * Math.PI)
+      context.fill()
+    }
+    for (const { dot, at } of this.dotsIn(viewWith(radius))) {
+      disc(at, 1, palettes[this.style.scheme].surface)
+      disc(at, 0.78, this.style.colourOf(dot))
     }
   }
 
-  /** Returns how many dots the tile holds. */
-  private paint(tile: HTMLCanvasElement, coords: L.Coords): number {
-    const { scheme, colourOf } = this.style
-    const zoom = this._map.getZoom()
-    const scale = 2 ** coords.z
-    const origin = coords.multiplyBy(TILE_PX)
-    // Dots grow a little as the map comes closer. Between whole zoom levels Leaflet stretches the tile, which is undone here.
-    const size = Math.ceil(Math.min(WIDEST_PX, Math.max(9, 2 * zoom - 14)) * DENSITY * 2 ** (Math.round(zoom) - zoom))
-    const dots = this.dotsAround(origin.add([TILE_PX / 2, TILE_PX / 2]).divideBy(scale), (TILE_PX / 2 + WIDEST_PX) / scale)
-
-    const stamps: Record<string, HTMLCanvasElement> = {}
-    // On whole pixels a stamp is copied, not resampled.
-    const edgeOf = (centre: number): number => Math.round(centre * DENSITY - size / 2)
-    paintTile(tile, (context) => dots.forEach(({ dot, at }) => {
-      const colour = colourOf(dot)
-      stamps[colour] ??= stampOf(colour, palettes[scheme].surface, size)
-      context.drawImage(stamps[colour], edgeOf(at.x * scale - origin.x), edgeOf(at.y * scale - origin.y))
-    }))
-    return dots.length
-  }
-
-  private dotsAround({ x, y }: L.Point, reach: number): Projected<Dot>[] {
-    return this.dots.filter(({ at }) => Math.abs(at.x - x) <= reach && Math.abs(at.y - y) <= reach)
+  private dotsIn(view: L.Bounds): Projected<Dot>[] {
+    return this.dots.filter(({ at }) => view.contains(at))
   }
 
   private dotNear(place: L.LatLng): Dot | undefined {
     const pointer = this._map.project(place, 0)
-    return this.dotsAround(pointer, WIDEST_PX / 2 / 2 ** this._map.getZoom())
+    const reach = L.point(REACH_PX, REACH_PX).divideBy(2 ** this._map.getZoom())
+    return this.dotsIn(L.bounds(pointer.subtract(reach), pointer.add(reach)))
       .sort((a, b) => a.at.distanceTo(pointer) - b.at.distanceTo(pointer))[0]?.dot
   }
 
