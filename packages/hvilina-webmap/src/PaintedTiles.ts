@@ -1,6 +1,8 @@
 import L from 'leaflet'
 
 const TILE_PX = 256
+/** Tiles seldom lie on whole screen pixels, and without some to spare they blur. */
+const LEAST_DENSITY = 1.5
 /** Once painting has taken this much of a frame, the other tiles wait for the next. */
 const FRAME_BUDGET_MS = 6
 
@@ -67,7 +69,7 @@ export default abstract class PaintedTiles extends L.GridLayer {
 
   private paintTile(tile: HTMLCanvasElement, coords: L.Coords): void {
     const stretch = 2 ** (this._map.getZoom() - Math.round(this._map.getZoom()))
-    const size = Math.round(TILE_PX * stretch * devicePixelRatio)
+    const size = Math.round(TILE_PX * stretch * Math.max(LEAST_DENSITY, devicePixelRatio))
     const context = new OffscreenCanvas(size, size).getContext('2d') as OffscreenCanvasRenderingContext2D
     const origin = coords.multiplyBy(TILE_PX)
     const scale = 2 ** coords.z

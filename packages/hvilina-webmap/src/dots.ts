@@ -22,7 +22,7 @@ interface Projected<Dot> {
 const REACH_PX = 8
 
 /** Dots grow a little as the map comes closer. */
-const radiusAt = (zoom: number): number => Math.min(REACH_PX, Math.max(4, zoom - 7.5))
+const radiusAt = (zoom: number): number => Math.min(REACH_PX, Math.max(4, zoom - 7.25))
 
 /** A whole fleet on painted tiles. A Leaflet shape for each car is too slow with thousands. */
 export class Dots<Dot extends Point> extends PaintedTiles {
@@ -61,7 +61,7 @@ export class Dots<Dot extends Point> extends PaintedTiles {
     }
     for (const { dot, at } of this.dotsIn(viewWith(radius))) {
       disc(at, 1, palettes[this.style.scheme].surface)
-      disc(at, 0.78, this.style.colourOf(dot))
+      disc(at, 0.75, this.style.colourOf(dot))
     }
   }
 
