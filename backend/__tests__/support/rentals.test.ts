@@ -63,6 +63,22 @@ describe('reading rentals', () => {
     expect((await support.call(officeRentalApi.receipt, ride)).type).toBe('application/pdf')
   })
 
+  test('the story shows a look at the fuel card, a problem, a declined card and the rating', async () => {
+    const { driver, car, params, end } = await startTrip(world, { driver: await world.newDriver({ card: 'declined' }) })
+    await world.db.updateTable('cars').set({ fuelPinSealed: world.ctx.vault.seal('1234') }).where('id', '=', car.id).execute()
+    await world.advance({ minutes: 10 })
+    await car.become({ fuelPct: 20 })
+    await driver.ok(rentalApi.fuelCard, { params })
+    await driver.ok(rentalApi.reportProblem, { params, body: { kind: 'dirty', note: 'Sand' } })
+    await end()
+    await driver.ok(rentalApi.rate, { params, body: { stars: 2 } })
+
+    const story = await storyOf({ params })
+    expect(story.timeline.filter(({ at }) => at === now()).map(({ step, command }) => step ?? command))
+      .toEqual(['fuel_card', 'problem', 'end', 'closed', 'billed', 'declined'])
+    expect(story).toMatchObject({ problem: { note: 'Sand', outcome: 'noted' }, rental: { rating: { stars: 2 } } })
+  })
+
   test('the story of a deleted account keeps the bill and nothing of the person, and can be changed no more', async () => {
     const ride = await finishTrip(world)
     await ride.driver.ok(accountApi.remove)

@@ -23,7 +23,7 @@ export interface LedgerLine {
 }
 
 /** Reads the batch that follows a cursor. No connection is held between two batches. */
-export type LedgerReader = (db: Db, period: Period, timeZone: string, cursor?: string) => Promise<Page<LedgerLine>>
+type LedgerReader = (db: Db, period: Period, timeZone: string, cursor?: string) => Promise<Page<LedgerLine>>
 
 export const readMovements: LedgerReader = (db, period, timeZone, cursor) => {
   const movements = db.selectFrom('movements')

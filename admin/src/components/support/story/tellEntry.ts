@@ -8,7 +8,7 @@ import { strings } from '@/lang/support/timeline'
 import describeDetails from '@/utils/describeDetails'
 
 /** An entry of the timeline in words. */
-export interface ToldEntry {
+interface ToldEntry {
   title: string
   details: (string | null | undefined)[]
   figure?: string
