@@ -196,6 +196,8 @@ describe('an unlock with no reply', () => {
     await ride.unanswered('unlock')
     expect(await ride.cancel()).toMatchObject({ waitPaidMin: 2, costTotal: 20 })
     expect(await carState(world, ride.car)).toBe('service unlocked')
+    await ride.car.report({ at: new Date(world.ctx.clock.now() - 1000).toISOString() })
+    expect(await carState(world, ride.car)).toBe('service unlocked')
     await ride.car.report()
     expect(await carState(world, ride.car)).toBe('free')
   })

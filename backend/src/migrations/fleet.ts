@@ -37,6 +37,7 @@ CREATE TABLE cars (
 
   command_in_flight bigint,
   open_unlock bigint,
+  unlock_lapsed_ms bigint NOT NULL DEFAULT 0,
   unlock_seen boolean NOT NULL DEFAULT false,
 
   CONSTRAINT a_free_car_is_locked CHECK (state <> 'free' OR (locked AND open_unlock IS NULL))

@@ -50,6 +50,7 @@ const STATUS_TYPES: Record<keyof CarStatus | 'lat' | 'lng' | 'updatedAt', string
   commandInFlight: 'bigint',
   openUnlock: 'bigint',
   unlockSeen: 'boolean',
+  unlockLapsedMs: 'bigint',
 }
 const STATUS_FIELDS = Object.keys(STATUS_TYPES)
 const STATUS_RECORD = sql.raw(Object.entries(STATUS_TYPES).map(([field, type]) => `"${field}" ${type}`).join())

@@ -47,6 +47,8 @@ export interface CarStatus {
   /** An unlock that the car may have obeyed without saying so, and whether telemetry has since shown that it did. */
   openUnlock: number | null
   unlockSeen: boolean
+  /** When the last unlock was given up on. Only a report made since can show that it left the car locked. */
+  unlockLapsedMs: number
 }
 
 type CarsTable = CarPapers & Point & { [Column in keyof CarStatus]: Generated<CarStatus[Column]> } & {

@@ -48,7 +48,7 @@ const storeBatch = async (tx: Tx, reports: HeardReport[]): Promise<HeldCar[]> =>
       strays.add(car.id)
     }
     if (!isRented(car)) {
-      if (report.locked && car.commandInFlight === null) {
+      if (report.locked && car.commandInFlight === null && report.ms >= car.unlockLapsedMs) {
         forgetOpenUnlock(car)
       }
       release(tx, car)

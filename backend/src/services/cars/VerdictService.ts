@@ -122,6 +122,9 @@ export const giveUp = (ctx: Context, overdue: CommandRow): Promise<CommandRow> =
   if (command.status !== 'sent') {
     return command
   }
+  if (command.command === 'unlock') {
+    held.car.unlockLapsedMs = tx.clock.now().getTime()
+  }
   if (hasActiveRental(held)) {
     const { rental, car } = held
     if (command.command === 'unlock' && isBooking(rental.state)) {
