@@ -28,15 +28,10 @@ const Disputes = ({ rental, disputes }: { rental: Rental, disputes: Dispute[] })
   }
 
   const subjectOf = (dispute: Dispute): Subject => subjects.find((subject) => subject.chargeId === dispute.chargeId) ?? subjects[0]
-  const footer = (
-    <>
-      {first && <Button kind="text" label={t('disputes.again')} onPress={() => setWritingAgain(true)} />}
-      <Button label={t('common.done')} onPress={goBack} />
-    </>
-  )
   return (
-    <Screen title={t('disputes.title')} footer={footer}>
+    <Screen title={t('disputes.title')} footer={<Button label={t('common.done')} onPress={goBack} />}>
       {disputes.map((dispute) => <DisputeCard key={dispute.id} dispute={dispute} subject={subjectOf(dispute)} />)}
+      {first && <Button kind="text" label={t('disputes.again')} onPress={() => setWritingAgain(true)} />}
     </Screen>
   )
 }

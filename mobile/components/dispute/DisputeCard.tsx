@@ -32,11 +32,7 @@ const Outcome = ({ rentalId, note }: { rentalId: string, note: CreditNote }): Re
   const { navigate } = useAppNavigation()
   return (
     <View style={styles.outcome}>
-      <ListRow
-        icon="cash-refund"
-        title={t('billing.receipt.creditNumber', { number: note.number })}
-        onPress={() => navigate('Receipt', { rentalId })}
-      />
+      <ListRow title={t('billing.receipt.creditNumber', { number: note.number })} onPress={() => navigate('Receipt', { rentalId })} />
       <CreditNoteLines note={note} />
     </View>
   )

@@ -4,7 +4,7 @@ export const strings = localise({
   en: {
     TITLE: (number: number | string) => `Rental ${number}`,
     NOT_STARTED: 'Not started',
-    SINCE: (time: string) => `Since ${time}`,
+    BOOKED: (time: string) => `Booked ${time}`,
     CLOSED_BY: {
       driver: 'Closed by the driver',
       timeout: 'The waiting time ran out',
@@ -32,7 +32,7 @@ export const strings = localise({
   ru: {
     TITLE: (number) => `Аренда ${number}`,
     NOT_STARTED: 'Не начата',
-    SINCE: (time) => `С ${time}`,
+    BOOKED: (time) => `Бронь ${time}`,
     CLOSED_BY: {
       driver: 'Закрыл водитель',
       timeout: 'Вышло время ожидания',

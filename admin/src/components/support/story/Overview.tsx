@@ -46,7 +46,7 @@ const Overview = ({ story }: { story: RentalStory }): ReactNode => {
         <Fact label={lists.CAR} note={`${car.model} · ${terms.carClass[car.class]}`}>
           <PageLink to={pageOf({ kind: 'car', id: car.id })}>{formatPlate(car.plate)}</PageLink>
         </Fact>
-        <Fact label={lists.TRIP} note={closedBy ? strings.CLOSED_BY[closedBy] : strings.SINCE(format.dateTime(startedAt ?? bookedAt))}>
+        <Fact label={lists.TRIP} note={closedBy ? strings.CLOSED_BY[closedBy] : strings.BOOKED(format.dateTime(bookedAt))}>
           {startedAt ? `${format.duration(minutes)} · ${format.distance(rental.distanceKm * 1000)}` : strings.NOT_STARTED}
         </Fact>
         <Fact label={strings.TARIFF} note={strings.RATES(format.money(rates.driveRate), format.money(rates.parkRate))}>
