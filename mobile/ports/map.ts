@@ -14,7 +14,7 @@ export interface CarMarker extends Marker {
   chosen: boolean
 }
 
-export interface ClusterMarker extends Marker {
+interface ClusterMarker extends Marker {
   kind: 'cluster'
   count: number
 }

@@ -10,7 +10,7 @@ export const queryClient = new QueryClient({
   },
 })
 
-export interface ApiQuery<Reply> {
+interface ApiQuery<Reply> {
   queryKey: DataTag<QueryKey, Reply, Error>
   queryFn: () => Promise<Reply>
 }

@@ -10,7 +10,7 @@ const MOST_MARKERS = 145
 /** The share of the viewport that is also drawn beyond each edge, so that a short pan meets no gap. */
 const OVERSCAN = 0.15
 
-export type CarIndex = Supercluster<{ car: Car }>
+type CarIndex = Supercluster<{ car: Car }>
 
 export const indexCars = (cars: Car[]): CarIndex => new Supercluster<{ car: Car }>({ extent: 256, radius: 38, minZoom: 3, maxZoom: 17 })
   .load(cars.map((car) => ({ type: 'Feature', properties: { car }, geometry: { type: 'Point', coordinates: [car.lng, car.lat] } })))

@@ -89,6 +89,28 @@ test('a guest browses the map without location, filters it, and keeps the cars o
   })
 })
 
+test('a driver whose phone has lost its token signs in past a dropped request and a wrong code, and the trip comes back', async ({ openApp, newDriver, newCar, desk }) => {
+  const driver = await newDriver()
+  await driver.startTrip(await newCar())
+  const page = await openApp({ position: null })
+  await page.route('**/auth/otp/request', (route) => route.abort(), { times: 1 })
+
+  await button(page, 'Sign in').click()
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(driver.phone.replace('+375', '8 0'))
+  await button(page, 'Get code').click()
+  await expect(page.getByRole('alert')).toContainText('Can’t reach Hvilina')
+  await button(page, 'Try again').click()
+
+  const field = page.getByRole('textbox', { name: 'Code from the SMS' })
+  await field.waitFor()
+  const [code] = (await desk(consoleApi.sms, { query: { phone: driver.phone } }))[0].text.match(/\d{6}/)
+  await field.fill(code === '000000' ? '111111' : '000000')
+  await expect(page.getByRole('alert')).toContainText(/code/)
+  await expectAccessible(page)
+  await field.fill(`${code.slice(0, 3)} ${code.slice(3)}`)
+  await expect(button(page, 'End trip')).toBeEnabled()
+})
+
 test('the sheet compares the four tariffs, and books the cheapest', async ({ openApp, newDriver, newCar, desk }) => {
   const [driver, car] = [await newDriver(), await newCar()]
   await desk(consoleApi.addPass, { params: driver, body: { class: 'economy', minutes: 10 } })

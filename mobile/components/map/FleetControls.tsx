@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react'
+import { memo, type ReactElement, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import MapBar from '@/components/layout/MapBar'
 import RoundButton from '@/components/ui/RoundButton'
@@ -44,4 +44,4 @@ const styles = StyleSheet.create({
   window: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end', gap: 12, padding: 16, pointerEvents: 'box-none' },
 })
 
-export default FleetControls
+export default memo(FleetControls)

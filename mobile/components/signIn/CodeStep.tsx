@@ -1,4 +1,5 @@
 import { formatPhone } from '@hvilina/format'
+import { LIMITS } from '@hvilina/rules'
 import { accountApi } from '@hvilina/types'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
@@ -17,7 +18,7 @@ import { beginSession } from '@/stores/sessionStore'
 import { isUnanswered, messageOf } from '@/utils/failure'
 import * as toast from '@/utils/toast'
 
-const CODE_LENGTH = 6
+const CODE_LENGTH = LIMITS.signInCodeDigits
 
 const CodeStep = ({ phone, onBack }: { phone: string, onBack: () => void }): ReactElement => {
   const t = useT()

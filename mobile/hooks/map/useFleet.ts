@@ -31,7 +31,8 @@ const useFleet = (): Fleet => {
   const data = useMemo(() => all?.filter((car) => passesFilters(car, filters)), [all, filters])
   const offline = !online || isUnanswered(error)
   const greyed = offline || error !== null || !isFetchedAfterMount
-  return { data, error, refetch, filtered: data?.length !== all?.length, offline, greyed }
+  const filtered = data?.length !== all?.length
+  return useMemo(() => ({ data, error, refetch, filtered, offline, greyed }), [data, error, refetch, filtered, offline, greyed])
 }
 
 export default useFleet
