@@ -39,7 +39,7 @@ export const consoleApi = {
   sms: {
     method: 'get',
     path: '/sms',
-    summary: 'The texts sent to one number, or to all but the made-up history\'s, newest first',
+    summary: 'The texts sent to one number, or to anyone at the desk, newest first',
     query: z.object({ phone: z.string().optional() }),
     reply: z.array(z.object({ phone: z.string(), text: z.string() })),
   },
