@@ -1,6 +1,7 @@
 import { DAY_MS } from '@hvilina/rules'
 import { OFFICE_COOKIE, type officeSessionApi, type Operator } from '@hvilina/types'
 import type { Response } from 'express'
+import addressOf from '../../middlewares/addressOf'
 import { cookieOptions, readCookie } from '../../middlewares/cookies'
 import type { Context } from '../../services/context'
 import * as InvitationService from '../../services/staff/InvitationService'
@@ -18,7 +19,7 @@ const letIn = (ctx: Context, res: Response, { operator, sessionToken, browserMar
 }
 
 export const signIn: Controller<typeof officeSessionApi.signIn> = async (ctx, { body, req, res }) => {
-  const visitor = { address: req.ip ?? '', browserMark: await readCookie(req, markCookieOf(ctx, body.email)) }
+  const visitor = { address: addressOf(req), browserMark: await readCookie(req, markCookieOf(ctx, body.email)) }
   return letIn(ctx, res, await OperatorSignInService.signIn(ctx, body, visitor))
 }
 
