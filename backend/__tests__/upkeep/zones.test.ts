@@ -117,6 +117,7 @@ describe('the base map', () => {
     ['https://{s}.tiles.example/{z}/{x}/{y}{r}.png', 204],
     ['https://tiles.example/map.png', 400],
     ['https://tiles.example/{z}/{x}/{y}.png?key={key}', 400],
+    ['http://tiles.example/{z}/{x}/{y}.png', 400],
     [null, 204],
   ])('the tile address %s answers %d', async (tileUrl, status) => {
     expect(await manager.call(baseMapApi.setSource, { body: { tileUrl, attribution: null, reason } })).toMatchObject({ status })

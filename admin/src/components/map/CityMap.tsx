@@ -11,7 +11,8 @@ import { MapContext } from '@/context/MapContext'
 import { useOffice } from '@/context/OfficeContext'
 import { strings } from '@/lang/common'
 
-const CITY_ZOOM = 11.75
+/** A capital is about this wide, and fills the map at first. */
+const CITY_M = 24_000
 
 interface CityMapProps extends Pick<BoxProps, 'sx'> {
   /** Names the map for a screen reader. */
@@ -27,7 +28,7 @@ const CityMap = ({ label, onPick, sx, children }: CityMapProps): ReactNode => {
   const [map, setMap] = useState<L.Map | null>(null)
 
   const mount = useCallback((container: HTMLDivElement) => {
-    const created = createMap(container, { centre, zoom: CITY_ZOOM })
+    const created = createMap(container, { centre, zoom: 0 }).fitBounds(L.latLng(centre).toBounds(CITY_M), { animate: false })
     L.control.zoom({ position: 'bottomleft', zoomInTitle: strings.ZOOM_IN, zoomOutTitle: strings.ZOOM_OUT }).addTo(created)
     setMap(created)
     return () => void created.remove()

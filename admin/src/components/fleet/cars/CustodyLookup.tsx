@@ -12,6 +12,8 @@ import { strings } from '@/lang/fleet/custody'
 import { call } from '@/services/apiClient'
 import pageOf from '@/utils/pageOf'
 
+const reveal = (element: HTMLElement | null): void => void element?.scrollIntoView({ block: 'nearest' })
+
 const Holder = ({ when, custody }: { when: keyof CustodyAround, custody: Custody }): ReactNode => {
   const { format } = useOffice()
   const { rentalId, number, from, until, driver } = custody
@@ -51,7 +53,7 @@ const CustodyLookup = ({ carId }: { carId: string }): ReactNode => {
         </Stack>
       </Form>
       {found && (
-        <Box role="status">
+        <Box role="status" ref={reveal}>
           {found.before && <Holder when="before" custody={found.before} />}
           {found.during
             ? <Holder when="during" custody={found.during} />

@@ -35,22 +35,22 @@ const FleetList = (): ReactNode => {
     {
       field: 'plate',
       headerName: strings.PLATE,
-      width: 130,
+      width: 112,
       renderCell: ({ row }) => <PageLink to={pageOfCar(row)}>{row.plate}</PageLink>,
     },
     { field: 'model', headerName: strings.MODEL, flex: 1, minWidth: 170 },
-    { field: 'class', headerName: strings.CLASS, width: 120, renderCell: ({ row }) => <TermChip term="carClass" value={row.class} /> },
-    { field: 'state', headerName: strings.STATE, flex: 1.4, minWidth: 290, renderCell: ({ row }) => <CarStanding car={row} /> },
+    { field: 'class', headerName: strings.CLASS, width: 108, renderCell: ({ row }) => <TermChip term="carClass" value={row.class} /> },
+    { field: 'state', headerName: strings.STATE, flex: 1.4, minWidth: 280, renderCell: ({ row }) => <CarStanding car={row} /> },
     {
       field: 'fuelPct',
       headerName: strings.FUEL,
-      width: 140,
+      width: 124,
       renderCell: ({ row }) => row.reportedAt && <FuelGauge percent={row.fuelPct} />,
     },
     {
       field: 'reportedAt',
       headerName: strings.LAST_REPORT,
-      width: 180,
+      width: 168,
       valueFormatter: (at: FleetCar['reportedAt']) => (at ? format.dateTime(at) : strings.NEVER),
     },
   ]

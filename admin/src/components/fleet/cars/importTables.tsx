@@ -11,7 +11,7 @@ import { terms } from '@/lang/terms'
 const EFFECT_TONES = { added: 'success', changed: 'brand', unchanged: undefined, retired: 'warning' } as const
 
 /** A long table scrolls by itself, so that the dialog's buttons stay in sight. */
-const BOUNDED = { '& > :last-child': { maxHeight: '42vh' } }
+const BOUNDED = { '& > :last-child': { maxHeight: 'max(200px, 100vh - 540px)' } }
 
 const ROW: GridColDef = { field: 'row', headerName: strings.ROW, width: 72 }
 

@@ -8,7 +8,7 @@ import useApi from '@/hooks/useApi'
 import { strings } from '@/lang/fleet/today'
 
 /** An hour that is yet to come shows what it brought a week ago. */
-const TripsByHour = memo(({ today: { tripsByHour } }: { today: Today }): ReactNode => {
+const TripsByHour = memo(({ tripsByHour }: Pick<Today, 'tripsByHour'>): ReactNode => {
   const bars = tripsByHour.weekAgo.map((weekAgo, hour): Bar => {
     const digits = String(hour).padStart(2, '0')
     const name = `${digits}:00–${digits}:59`
@@ -19,7 +19,7 @@ const TripsByHour = memo(({ today: { tripsByHour } }: { today: Today }): ReactNo
   return <Bars title={strings.TRIPS_BY_HOUR} bars={bars} show={strings.TRIP_COUNT} />
 })
 
-const RevenueByDay = memo(({ today: { revenueByDay } }: { today: Today }): ReactNode => {
+const RevenueByDay = memo(({ revenueByDay }: Pick<Today, 'revenueByDay'>): ReactNode => {
   const { format } = useOffice()
   const bars = revenueByDay.map(({ date, revenue }) => ({ name: format.plainDate(date), tick: date.slice(-2), value: revenue }))
   return <Bars title={strings.REVENUE_BY_DAY} bars={bars} show={format.price} />
@@ -28,7 +28,6 @@ const RevenueByDay = memo(({ today: { revenueByDay } }: { today: Today }): React
 const DayCharts = (): ReactNode => {
   const today = useDeferredValue(useApi(todayApi.figures).data)
   const [ofRevenue, setOfRevenue] = useState(false)
-  const Chart = ofRevenue ? RevenueByDay : TripsByHour
   return (
     <Panel
       title={ofRevenue ? strings.REVENUE_BY_DAY : strings.TRIPS_BY_HOUR}
@@ -40,7 +39,9 @@ const DayCharts = (): ReactNode => {
       sx={{ gap: 0 }}
     >
       <Typography variant="body2" color="textSecondary" mb={1}>{ofRevenue ? strings.REVENUE_NOTE : strings.TRIPS_NOTE}</Typography>
-      <Box height={BARS_HEIGHT}>{today && <Chart today={today} />}</Box>
+      <Box height={BARS_HEIGHT}>
+        {today && (ofRevenue ? <RevenueByDay revenueByDay={today.revenueByDay} /> : <TripsByHour tripsByHour={today.tripsByHour} />)}
+      </Box>
     </Panel>
   )
 }

@@ -3,7 +3,7 @@ import { Box, Skeleton } from '@mui/material'
 import type { ReactNode } from 'react'
 import Loaded from '@/components/layout/Loaded'
 import StatCards from '@/components/layout/StatCards'
-import { UNHURRIED } from '@/config/refresh'
+import { LIVE } from '@/config/refresh'
 import { useOffice } from '@/context/OfficeContext'
 import useApi from '@/hooks/useApi'
 import { strings } from '@/lang/fleet/today'
@@ -47,7 +47,7 @@ const BLANKS = [strings.REVENUE, strings.TRIPS, strings.IN_USE, strings.DEBT]
   .map((label) => ({ label, value: <Skeleton width="50%" />, note: <Skeleton width="70%" /> }))
 
 const DayFigures = (): ReactNode => {
-  const figures = useApi(todayApi.figures, UNHURRIED)
+  const figures = useApi(todayApi.figures, LIVE)
   if (figures.isPending) {
     return <StatCards stats={BLANKS} />
   }

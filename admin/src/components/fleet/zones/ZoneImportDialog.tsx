@@ -18,7 +18,7 @@ import cornersOf from '@/utils/cornersOf'
 const PreviewMap = ({ zones }: Pick<ZoneFile, 'zones'>): ReactNode => {
   const chosen: ZoneKind = useWatch({ name: 'kind' })
   return (
-    <CityMap label={strings.ZONES_IN_FILE} sx={{ height: '36vh' }}>
+    <CityMap label={strings.ZONES_IN_FILE} sx={{ height: 'min(400px, 100vh - 520px)' }}>
       <ZonesLayer zones={useMemo(() => zones.map((zone) => ({ ...zone, kind: zone.kind ?? chosen })), [zones, chosen])} />
       <FitView points={cornersOf(zones)} />
     </CityMap>

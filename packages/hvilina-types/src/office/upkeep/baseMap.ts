@@ -30,8 +30,8 @@ const mapLayerSchema = z.object({
 })
 export type MapLayer = z.infer<typeof mapLayerSchema>
 
-/** Leaflet throws on any other blank. */
-const TILE_URL = /^(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})https?:\/\/(?:[^\s{}]|\{(?:[sxyzr]|-y)\})+$/
+/** The back office may load images only over HTTPS, and Leaflet throws on any other blank. */
+const TILE_URL = /^(?=.*\{z\})(?=.*\{x\})(?=.*\{-?y\})https:\/\/(?:[^\s{}]|\{(?:[sxyzr]|-y)\})+$/
 
 export const mapSourceSchema = z.object({
   /** Tiles are drawn in place of the layers. */
