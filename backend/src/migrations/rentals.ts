@@ -49,8 +49,8 @@ CREATE TABLE rentals (
 );
 CREATE UNIQUE INDEX one_active_rental_per_car ON rentals (car_id) WHERE ended_at IS NULL;
 CREATE UNIQUE INDEX one_active_rental_per_driver ON rentals (user_id) WHERE ended_at IS NULL;
-CREATE INDEX ON rentals (user_id, number);
-CREATE INDEX ON rentals (car_id, ended_at);
+CREATE INDEX ON rentals (user_id, number) INCLUDE (booked_at, cost_total);
+CREATE INDEX ON rentals (car_id, ended_at) INCLUDE (number, booked_at, cost_total);
 CREATE INDEX ON rentals (due_at) WHERE due_at IS NOT NULL;
 
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -91,7 +91,7 @@ CREATE TABLE commands (
 CREATE UNIQUE INDEX one_command_in_flight_per_car ON commands (car_id) WHERE status = 'sent';
 CREATE INDEX ON commands (car_id, id);
 CREATE INDEX ON commands (rental_id);
-CREATE INDEX ON commands USING brin (created_at);
+CREATE INDEX ON commands (created_at);
 
 CREATE TABLE track_points (
   rental_id text NOT NULL REFERENCES rentals,
@@ -101,7 +101,7 @@ CREATE TABLE track_points (
   lng double precision NOT NULL,
   PRIMARY KEY (rental_id, seq)
 );
-CREATE INDEX ON track_points USING brin (at);
+CREATE INDEX ON track_points (at);
 
 CREATE TABLE ratings (
   rental_id text PRIMARY KEY REFERENCES rentals,
