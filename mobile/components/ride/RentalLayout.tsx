@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import MapBar, { useMapBarHeight } from '@/components/layout/MapBar'
 import Panel from '@/components/layout/Panel'
 import CityMap, { type CityMapProps } from '@/components/map/CityMap'
@@ -8,14 +8,13 @@ import Row from '@/components/ui/Row'
 import { GUTTER } from '@/config/theme'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useT from '@/hooks/useT'
+import type { RentalProps } from '@/models/ride/activeRental'
 import ConnectionNotice from './ConnectionNotice'
 import HelpButton from './HelpButton'
+import MapWindow from './MapWindow'
 
-/** With fewer pixels of map than this in view, only the camera's first point is shown. */
-const ROOM_FOR_A_ROUTE = 110
-
-interface RentalLayoutProps {
-  map: Omit<CityMapProps, 'padding'>
+interface RentalLayoutProps extends RentalProps {
+  map: Omit<CityMapProps, 'car' | 'padding'>
   /** Stands over the map, beside the menu. */
   chip?: ReactNode
   /** They stand first in the sheet, which grows upwards: no button moves under the thumb. */
@@ -26,24 +25,19 @@ interface RentalLayoutProps {
 }
 
 /** The frame of a booking and of a trip: a sheet under the thumb, and a map that aims at what the sheet leaves free. */
-const RentalLayout = ({ map, chip, notices, children, footer }: RentalLayoutProps): ReactElement => {
+const RentalLayout = ({ rental: { car, live }, map, chip, notices, children, footer }: RentalLayoutProps): ReactElement => {
   const t = useT()
   const { navigate } = useAppNavigation()
   const sheet = useRef<ScrollView>(null)
   const top = useMapBarHeight()
   const [bottom, setBottom] = useState(0)
-  const cramped = useWindowDimensions().height - top - bottom < ROOM_FOR_A_ROUTE
-  const { points, zoom } = map.camera
-  const aim = useMemo(
-    () => ({ camera: { zoom, points: cramped ? points.slice(0, 1) : points }, padding: { top, bottom } }),
-    [points, zoom, cramped, top, bottom],
-  )
+  const aim = useMemo(() => ({ camera: { ...map.camera }, padding: { top, bottom } }), [map.camera, top, bottom])
   const menu = <RoundButton icon="menu" label={t('menu.title')} onPress={() => navigate('Menu')} />
   return (
     <View style={styles.screen}>
-      <View style={StyleSheet.absoluteFill}>{bottom > 0 && <CityMap {...map} {...aim} />}</View>
+      <View style={StyleSheet.absoluteFill}>{bottom > 0 && <CityMap {...map} {...aim} car={{ ...car, ...live }} />}</View>
       <MapBar start={<Row>{menu}{chip}</Row>} end={<HelpButton />} />
-      <View style={styles.window} />
+      <MapWindow car={car} />
       <Panel onLayout={({ nativeEvent }) => setBottom((known) => nativeEvent.layout.height || known)} style={styles.panel}>
         <ScrollView ref={sheet} tabIndex={0} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <View style={styles.notices} onLayout={() => sheet.current?.scrollTo({ y: 0 })}>
@@ -60,7 +54,6 @@ const RentalLayout = ({ map, chip, notices, children, footer }: RentalLayoutProp
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  window: { flexGrow: 1, minHeight: 24, pointerEvents: 'none' },
   panel: { paddingTop: 12 },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 8 },
   notices: { gap: 8 },

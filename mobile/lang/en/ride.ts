@@ -140,6 +140,7 @@ const ride = {
     kinds: { dirty: 'The car is dirty', damaged: 'The car is damaged', wont_start: 'It won’t start', not_there: 'It isn’t there' },
     note: 'Details (optional)',
     photo: 'Photo (optional)',
+    removePhoto: 'Remove the photo',
     early: { booking: 'Your booking will be cancelled for free', trip: 'End here after the report, and the trip is free' },
     often: 'With %{limit} or more reports in a week, an operator decides on the price.',
     late: 'We’ll look into it. This far into a trip it is billed as usual; you can dispute it afterwards.',

@@ -22,7 +22,7 @@ const BookingScreen = ({ rental }: RentalProps): ReactElement => {
   const position = usePosition()
   const camera = useSteadyCamera([live, position], WALKING_ZOOM)
   return (
-    <RentalLayout map={{ camera, position, car: { ...car, ...live }, route: position && [position, live] }}>
+    <RentalLayout rental={rental} map={{ camera, position, route: position && [position, live] }}>
       <WaitingClock rental={rental} />
       <CarHeading car={car} />
       {state === 'inspecting'

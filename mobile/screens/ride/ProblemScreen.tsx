@@ -1,15 +1,12 @@
 import { isTrip, LIMITS } from '@hvilina/rules'
-import { NOTE_MAX_LENGTH, type ProblemKind, problemKindSchema, rentalApi } from '@hvilina/types'
+import { type ProblemKind, rentalApi } from '@hvilina/types'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import ChoiceRow from '@/components/form/ChoiceRow'
-import TextField from '@/components/form/TextField'
 import Screen from '@/components/layout/Screen'
-import PhotoSlot from '@/components/photo/PhotoSlot'
 import HelpButton from '@/components/ride/HelpButton'
+import ProblemFields from '@/components/ride/ProblemFields'
 import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
-import Card from '@/components/ui/Card'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useNow from '@/hooks/useNow'
 import useOnline from '@/hooks/useOnline'
@@ -19,7 +16,7 @@ import { call } from '@/services/apiClient'
 import * as RentalService from '@/services/RentalService'
 import { serverNow } from '@/services/serverClock'
 import { useKeptPhoto } from '@/stores/photoStore'
-import { editDraft, photoSlotOf, useDraft } from '@/stores/rentalDraftStore'
+import { photoSlotOf, useDraft } from '@/stores/rentalDraftStore'
 import * as toast from '@/utils/toast'
 
 /** What sending the report will do to the rental and its price. */
@@ -37,9 +34,7 @@ const ProblemScreen = ({ rental }: RentalProps): ReactElement => {
   const { popTo } = useAppNavigation()
   const { id, state } = rental
   const { problemKind, problemNote } = useDraft(id)
-  const slot = photoSlotOf(id, 'problem')
-  const photo = useKeptPhoto(slot)
-  const kinds = problemKindSchema.options.filter((kind) => kind !== 'not_there' || state !== 'driving')
+  const photo = useKeptPhoto(photoSlotOf(id, 'problem'))
 
   const report = useMutation({
     mutationFn: (kind: ProblemKind) => RentalService.settle(
@@ -79,25 +74,7 @@ const ProblemScreen = ({ rental }: RentalProps): ReactElement => {
   return (
     <Screen title={t('ride.problem.title')} action={<HelpButton kind="plain" />} footer={send}>
       <Consequence rental={rental} />
-      <Card list role="radiogroup" aria-label={t('ride.problem.what')}>
-        {kinds.map((kind) => (
-          <ChoiceRow
-            key={kind}
-            role="radio"
-            title={t(`ride.problem.kinds.${kind}`)}
-            checked={kind === problemKind}
-            onPress={() => editDraft(id, { problemKind: kind })}
-          />
-        ))}
-      </Card>
-      <TextField
-        label={t('ride.problem.note')}
-        value={problemNote}
-        onChangeText={(typed) => editDraft(id, { problemNote: typed })}
-        maxLength={NOTE_MAX_LENGTH}
-        multiline
-      />
-      <PhotoSlot slot={slot} label={t('ride.problem.photo')} source="back" />
+      <ProblemFields rental={rental} />
     </Screen>
   )
 }

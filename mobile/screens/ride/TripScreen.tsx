@@ -20,7 +20,7 @@ import { usePosition } from '@/stores/positionStore'
 const DRIVING_ZOOM = 15
 
 const TripScreen = ({ rental }: RentalProps): ReactElement => {
-  const { car, live, state, problem } = rental
+  const { live, state, problem } = rental
   const commands = useCarCommands(rental)
   const { data: driven } = useTrack(rental)
   const track = useMemo(() => [...driven ?? [], live], [driven, live])
@@ -31,7 +31,8 @@ const TripScreen = ({ rental }: RentalProps): ReactElement => {
   const camera = useSteadyCamera([live, destination, position ?? track[0]], DRIVING_ZOOM)
   return (
     <RentalLayout
-      map={{ camera, track, destination, position, car: { ...car, ...live }, route: position && [position, live] }}
+      rental={rental}
+      map={{ camera, track, destination, position, route: position && [position, live] }}
       chip={<FinishChip car={live} />}
       notices={(
         <>
