@@ -1,5 +1,5 @@
 import { wallTime } from '@hvilina/format'
-import { auditApi, searchApi } from '@hvilina/types'
+import { auditApi, driverApi, officeRentalApi, paymentsApi, searchApi } from '@hvilina/types'
 import { sql } from 'kysely'
 import { newOperator } from '@hvilina/test/support/operators'
 import { finishTrip } from '@hvilina/test/support/rides'
@@ -46,13 +46,24 @@ describe('the search box', () => {
     const manager = await newOperator(world, 'fleet')
     expect(await Promise.all(['8810', 'петр', '100001'].map((text) => idsFound(text, manager)))).toEqual([[trip.car.id], [], []])
   })
+})
 
-  test('looks names and phones up in their indexes, also where it wants only a few rows', async () => {
-    await sql`
-      INSERT INTO users (id, phone, full_name, created_at) SELECT n, '+37525' || n || '000', 'Driver ' || n, now() FROM generate_series(1, 3000) n;
-      ANALYZE users`.execute(world.db)
-    for (const [text, index] of [['петр', 'users_by_name'], ['45-67', 'users_by_phone_ending']]) {
-      expect(JSON.stringify(await world.db.selectFrom('users').select('id').where(matchesDriver(text, 'BY')).limit(1).explain())).toContain(index)
+describe('among 3,000 namesakes', () => {
+  beforeAll(() => sql`
+    INSERT INTO users (id, phone, full_name, created_at) SELECT n, '+37525' || n || '000', 'Пётр ' || n, now() FROM generate_series(1, 3000) n;
+    SELECT gin_clean_pending_list('users_by_name');
+    ANALYZE users`.execute(world.db))
+
+  test.each([['іван', 'users_by_name'], ['45-67', 'users_by_phone_ending']])('"%s" is looked up in the index %s', async (text, index) => {
+    expect(JSON.stringify(await world.db.selectFrom('users').select('id').where(matchesDriver(text, 'BY')).explain())).toContain(index)
+  })
+
+  test('a list finds a driver\'s rows alike by the common name and by the rare one, and nobody else\'s', async () => {
+    await finishTrip(world)
+    for (const driver of ['петр', 'іван']) {
+      expect((await admin.ok(officeRentalApi.list, { query: { driver } })).items).toMatchObject([{ id: trip.id }])
+      expect((await admin.ok(paymentsApi.charges, { query: { driver } })).items).toMatchObject([{ rentalId: trip.id }])
+      expect((await admin.ok(driverApi.list, { query: { search: driver, sort: 'fullName' } })).items[0].id).toBe(trip.driver.id)
     }
   })
 })

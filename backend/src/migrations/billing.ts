@@ -71,8 +71,8 @@ CREATE TABLE charges (
 );
 CREATE UNIQUE INDEX one_charge_per_trip ON charges (rental_id) WHERE kind = 'trip';
 CREATE INDEX ON charges (rental_id);
-CREATE INDEX ON charges (user_id);
-CREATE INDEX unpaid_charges ON charges (user_id) WHERE status <> 'paid';
+CREATE INDEX ON charges (user_id) INCLUDE (seq, created_at, billed);
+CREATE INDEX debts_of_a_driver ON charges (user_id) INCLUDE (owed) WHERE status IN ('failed', 'debt');
 CREATE INDEX ON charges (retry_at) WHERE status = 'debt';
 
 -- A sequence would skip a number at every rollback. This row rolls back with the receipt.

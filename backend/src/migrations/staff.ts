@@ -62,6 +62,7 @@ CREATE FUNCTION name_words(name text) RETURNS text[] LANGUAGE sql IMMUTABLE PARA
     'АБВГДЕЖЗИІЙКЛМНОПРСТУЎФХЦЧШЩЪЫЬЭЮЯЁё''’ʼ',
     'абвгдежзиійклмнопрстуўфхцчшщъыьэюяее'), '[[:space:][:punct:]<|>]+'), '')
 $$;
-CREATE INDEX users_by_name ON users USING gin (array_to_tsvector(name_words(full_name)));
+ALTER TABLE users ADD name_vector tsvector GENERATED ALWAYS AS (array_to_tsvector(name_words(full_name))) STORED;
+CREATE INDEX users_by_name ON users USING gin (name_vector);
 CREATE INDEX users_by_phone_ending ON users (reverse(phone) text_pattern_ops);
 `

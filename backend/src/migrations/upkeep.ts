@@ -30,5 +30,4 @@ INSERT INTO map_source DEFAULT VALUES;
 CREATE INDEX trips_of_a_car ON rentals (car_id, started_at) WHERE started_at IS NOT NULL;
 CREATE INDEX finished_trips_by_time ON rentals (ended_at) INCLUDE (started_at) WHERE state = 'finished';
 CREATE INDEX fines ON charges (id) WHERE kind = 'fine';
-CREATE INDEX passes_by_time_of_sale ON passes (created_at);
 `

@@ -41,6 +41,16 @@ export const listPage = async <Tables, From extends keyof Tables, Row, Sort exte
   return { items: items.map(({ keyset, ...row }) => row as Row), next }
 }
 
+/** The rows of a page that was chosen by key alone, from an index, so that no row outside it is read or joined. */
+export const fillPage = async <Tables, From extends keyof Tables, Row>(
+  { items, next }: Page<{ key: number }>,
+  rows: SelectQueryBuilder<Tables, From, Row>,
+  keyColumn: StringReference<Tables, From>,
+): Promise<Page<Row>> => {
+  const [column, keys] = [sql.ref(keyColumn), items.map(({ key }) => key)]
+  return { items: await rows.where(sql<SqlBool>`${column} = ANY(${keys})`).orderBy(sql`array_position(${keys}, ${column})`).execute(), next }
+}
+
 /** The condition that a timestamp column falls within a period. An open end holds for every row. */
 export const withinPeriod = (column: string, { from, to }: Period, timeZone: string): Expression<SqlBool> => sql`
   ${from ? sql`${sql.ref(column)} >= ${from}::timestamp AT TIME ZONE ${timeZone}` : sql`true`} AND

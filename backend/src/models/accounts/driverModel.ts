@@ -5,6 +5,8 @@ import type { Db } from '../database'
 import { listPage } from '../lists'
 import { matchesDriver } from '../staff/driverSearch'
 
+const LISTED = ['id', 'fullName', 'phone', 'status', 'bonusBalance', 'createdAt'] as const
+
 export const listApplicants = (db: Db, query: ApplicantQuery): Promise<Page<{ id: string, fullName: string, appliedAt: Date }>> => listPage(
   db.selectFrom('users').select(['id', 'fullName', 'appliedAt']).where('status', '=', 'pending')
     .$narrowType<{ fullName: NotNull, appliedAt: NotNull }>(),
@@ -15,13 +17,18 @@ export const listApplicants = (db: Db, query: ApplicantQuery): Promise<Page<{ id
 export const countApplicants = (db: Db): Promise<{ count: number }> =>
   db.selectFrom('users').select(db.fn.countAll<number>().as('count')).where('status', '=', 'pending').executeTakeFirstOrThrow()
 
-export const list = (db: Db, query: DriverQuery, region: string): Promise<Page<Omit<DriverRow, 'createdAt'> & { createdAt: Date }>> => {
-  const { search = '', status, debt } = query
+export const list = async (db: Db, query: DriverQuery, region: string): Promise<Page<Omit<DriverRow, 'createdAt'> & { createdAt: Date }>> => {
+  const { search, status, debt } = query
   const debtors = db.selectFrom('charges').select('userId').where('status', 'in', ['failed', 'debt'])
-  const drivers = db.selectFrom('users')
-    .select(({ ref }) => ['id', 'fullName', 'phone', 'status', 'bonusBalance', 'createdAt', debtOf(ref('users.id')).as('debt')])
+  const drivers = db
+    // In the order of names the matches stand together, and may come last, so there they are gathered first.
+    .with(
+      (cte) => (search && query.sort === 'fullName' ? cte('found').materialized() : cte('found')),
+      (named) => named.selectFrom('users').select(LISTED).where(search ? matchesDriver(search, region) : sql.lit(true)),
+    )
+    .selectFrom('found')
+    .select(({ ref }) => [...LISTED, debtOf(ref('found.id')).as('debt')])
     .where((eb) => eb.and({ status }))
-    .$if(search !== '', (found) => found.where(matchesDriver(search, region)))
     .$if(debt === 'open', (found) => found.where('id', 'in', debtors))
   return listPage(drivers, query, { createdAt: ['createdAt', 'id'], fullName: [sql`coalesce(full_name, '')`, 'id'] })
 }

@@ -1,6 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely'
+import type { UserRow } from '../accounts/tables'
 import type { Db } from '../database'
-import { matchesDriver } from './driverSearch'
+import { findDriverIds } from './driverSearch'
 
 const HITS = 6
 
@@ -10,8 +11,11 @@ interface RentalHit {
   bookedAt: Date
 }
 
-export const drivers = (db: Db, typed: string, region: string): Promise<{ id: string, fullName: string | null, phone: string }[]> =>
-  db.selectFrom('users').select(['id', 'fullName', 'phone']).where(matchesDriver(typed, region)).limit(HITS).execute()
+export const drivers = async (db: Db, typed: string, region: string): Promise<Pick<UserRow, 'id' | 'fullName' | 'phone'>[]> => db
+  .selectFrom('users')
+  .select(['id', 'fullName', 'phone'])
+  .where('id', '=', sql<string>`ANY(${await findDriverIds(db, typed, region, HITS)})`)
+  .execute()
 
 /** Any part of a plate will do: a fleet is small enough to read through. */
 export const cars = (db: Db, plateKey: string): Promise<{ id: string, plate: string, model: string }[]> => db

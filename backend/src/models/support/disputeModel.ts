@@ -2,7 +2,8 @@ import type { Country, DisputeQuery, DisputeRow, Page } from '@hvilina/types'
 import { type Insertable, sql } from 'kysely'
 import type { Db, Tables } from '../database'
 import { listPage, withinPeriod } from '../lists'
-import { renterIn, renterMatches } from './renters'
+import { namesDriver } from '../staff/driverSearch'
+import { renterIn } from './renters'
 import type { StoredDispute } from './tables'
 
 export const insert = (db: Db, dispute: Insertable<Tables['disputes']>): Promise<StoredDispute> =>
@@ -42,7 +43,7 @@ export const list = async (db: Db, query: DisputeQuery, { region, timeZone }: Co
     .select([sql<number>`coalesce(billed, 0)`.as('billed'), sql<number>`coalesce(receipts.amount, 0)`.as('credited')])
     .where('resolvedAt', query.status === 'open' ? 'is' : 'is not', null)
     .where(withinPeriod('disputes.createdAt', query, timeZone))
-    .where(renterMatches('disputes.userId', query.driver, region))
+    .where(await namesDriver(db, 'disputes.userId', query.driver, region))
   const { items, next } = await listPage(disputes, query, { createdAt: ['disputes.createdAt', 'disputes.seq'] })
   return {
     items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString(), resolvedAt: row.resolvedAt?.toISOString() ?? null })),

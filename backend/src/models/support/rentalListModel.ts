@@ -2,9 +2,10 @@ import { plateKey } from '@hvilina/format'
 import type { ChargeStatus, Country, Page, RentalQuery, Renter } from '@hvilina/types'
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { Db } from '../database'
-import { listPage, withinPeriod } from '../lists'
+import { fillPage, listPage, withinPeriod } from '../lists'
 import type { RentalRow } from '../rentals/tables'
-import { renterIn, renterMatches } from './renters'
+import { namesDriver } from '../staff/driverSearch'
+import { renterIn } from './renters'
 
 /** The tests for null lead the planner to the partial indexes of the stages that few rentals are in. */
 const STAGES: Record<NonNullable<RentalQuery['stage']>, Expression<SqlBool>> = {
@@ -30,18 +31,18 @@ const carsWithPlate = async (db: Db, typed: string): Promise<string[]> =>
 
 export const list = async (db: Db, query: RentalQuery, { region, timeZone }: Country): Promise<Page<ListedRental>> => {
   const { stage, driver, plate, userId, carId } = query
-  const rentals = db.selectFrom('rentals')
+  const matching = db.selectFrom('rentals')
+    .select('number as key')
+    .where((where) => where.and({ userId, carId }))
+    .where(stage ? STAGES[stage] : sql.lit(true))
+    .where(plate ? sql<SqlBool>`car_id = ANY(${await carsWithPlate(db, plate)})` : sql.lit(true))
+    .where(withinPeriod('bookedAt', query, timeZone))
+    .where(await namesDriver(db, 'userId', driver, region))
+  const rows = db.selectFrom('rentals')
     .innerJoin('cars', 'cars.id', 'rentals.carId')
     .leftJoin('charges', (join) => join.onRef('charges.rentalId', '=', 'rentals.id').on('charges.kind', '=', 'trip'))
     .selectAll('rentals')
     .select(['plate', 'model', 'credited', 'charges.status as chargeStatus', renterIn('rentals.userId')])
-    .where((where) => where.and({ 'rentals.userId': userId, carId }))
-    .where(stage ? STAGES[stage] : sql.lit(true))
-    .where(plate ? sql<SqlBool>`car_id = ANY(${await carsWithPlate(db, plate)})` : sql.lit(true))
-    .where(withinPeriod('bookedAt', query, timeZone))
-    .where(renterMatches('rentals.userId', driver, region))
-  return listPage(rentals, query, {
-    bookedAt: ['bookedAt', 'rentals.number'],
-    costTotal: ['costTotal', 'rentals.number'],
-  })
+  const page = await listPage(matching, query, { bookedAt: ['bookedAt', 'number'], costTotal: ['costTotal', 'number'] })
+  return fillPage(page, rows, 'number')
 }
