@@ -17,7 +17,7 @@ export interface LedgerLine {
   vatPct?: number
   currency?: string
   rentalNumber?: number
-  plate?: string
+  plate?: string | null
   operator?: string | null
   reason?: string | null
 }
@@ -32,13 +32,15 @@ export const readMovements: LedgerReader = (db, period, timeZone, cursor) => {
       .onRef('receipts.chargeId', '=', 'charges.id')
       .on(sql<boolean>`coalesce(receipts.number = credit_note, receipts.kind = charges.kind)`))
     .innerJoin('rentals', 'rentals.id', 'charges.rentalId')
-    .innerJoin('cars', 'cars.id', 'rentals.carId')
-    .leftJoin('users', 'users.id', 'charges.userId')
-    .leftJoin('operators', 'operators.id', 'receipts.operatorId')
-    .leftJoin('receiptReasons', 'receiptReasons.number', 'receipts.number')
-    .select(['movements.createdAt as at', 'movements.kind as operation', 'charges.kind as item', 'movements.amount', 'fullName'])
-    .select(['receipts.number as paper', 'vatPct', 'currency', 'operators.name as operator', 'reason'])
-    .select(['rentals.number as rentalNumber', 'plate'])
+    .select(['movements.createdAt as at', 'movements.kind as operation', 'charges.kind as item', 'movements.amount'])
+    .select(['receipts.number as paper', 'vatPct', 'currency', 'rentals.number as rentalNumber'])
+    // As four more joins, these would take twice as long to plan as the batch takes to read.
+    .select(({ selectFrom }) => [
+      selectFrom('cars').select('plate').whereRef('cars.id', '=', 'rentals.carId').as('plate'),
+      selectFrom('users').select('fullName').whereRef('users.id', '=', 'charges.userId').as('fullName'),
+      selectFrom('operators').select('name').whereRef('operators.id', '=', 'receipts.operatorId').as('operator'),
+      selectFrom('receiptReasons').select('reason').whereRef('receiptReasons.number', '=', 'receipts.number').as('reason'),
+    ])
     .where(withinPeriod('movements.createdAt', period, timeZone))
   return listPage(movements, { sort: 'at', order: 'asc', cursor }, { at: ['movements.createdAt', 'movements.id'] }, BATCH_SIZE)
 }

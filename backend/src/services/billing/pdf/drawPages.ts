@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import { buffer } from 'node:stream/consumers'
 import { LOGO, palettes } from '@hvilina/theme'
@@ -21,9 +22,8 @@ type Pdf = PDFKit.PDFDocument
 const { brand, onBrand, text, muted, line } = palettes.light
 
 // The fonts that are built into PDF have no Cyrillic.
-const { resolve } = createRequire(import.meta.url)
-const REGULAR = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf')
-const BOLD = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf')
+const REGULAR = 'DejaVuSansCondensed'
+const BOLD = 'DejaVuSansCondensed-Bold'
 
 const LOOKS = {
   line: { font: REGULAR, size: 10, labelColour: text },
@@ -62,11 +62,22 @@ const drawRow = (pdf: Pdf, { label, value, look = 'line' }: PdfRow): void => {
   pdf.y += GAP
 }
 
+/** pdfkit takes a font that is already parsed, though its types don't say so. */
+const openFont = async (name: string): Promise<PDFKit.Mixins.PDFFontSource> => {
+  const { create } = await import('fontkit')
+  return create(await readFile(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`))) as unknown as Buffer
+}
+
+/** Parsing them takes longer than drawing a receipt, so all receipts share them. */
+let fonts: Promise<PDFKit.Mixins.PDFFontSource[]> | undefined
+
 const drawPages = async (pages: [PdfPage, ...PdfPage[]], language: string): Promise<Buffer> => {
   // It is large and rarely needed, so the server starts without it.
   const { default: PDFDocument } = await import('pdfkit')
+  const [regular, bold] = await (fonts ??= Promise.all([REGULAR, BOLD].map(openFont)))
   const info = { Title: pages[0].title, Creator: 'Hvilina' }
-  const pdf = new PDFDocument({ size: 'A5', margin: MARGIN, font: REGULAR, autoFirstPage: false, lang: language, info })
+  const pdf = new PDFDocument({ size: 'A5', margin: MARGIN, font: '', autoFirstPage: false, lang: language, info })
+  pdf.registerFont(REGULAR, regular).registerFont(BOLD, bold)
   for (const page of pages) {
     drawHead(pdf.addPage(), page)
     for (const rows of [...page.sections.filter(({ length }) => length > 0), [{ label: page.footer, value: '', look: 'fact' as const }]]) {
