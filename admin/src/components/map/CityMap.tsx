@@ -12,7 +12,7 @@ import { useOffice } from '@/context/OfficeContext'
 import { strings } from '@/lang/common'
 
 /** A capital is about this wide, and fills the map at first. */
-const CITY_M = 24_000
+const CITY_M = 18_000
 
 interface CityMapProps extends Pick<BoxProps, 'sx'> {
   /** Names the map for a screen reader. */
