@@ -9,6 +9,12 @@ import { language } from '@/utils/language'
 // The data grid shows no more at once.
 const MOST_ROWS = 100
 
+const LOCALE_TEXT: DataGridProps['localeText'] = {
+  ...{ en: enUS, ru: ruRU }[language].components.MuiDataGrid.defaultProps.localeText,
+  // The grid's Russian texts lack this one.
+  paginationDisplayedRows: ({ from, to, count }) => `${from}–${to} / ${count}`,
+}
+
 export interface GridProps<Row extends GridValidRowModel> extends Omit<DataGridProps<Row>, 'rows' | 'label'> {
   /** Names the list for a screen reader. */
   label: string
@@ -25,7 +31,7 @@ const Grid = <Row extends GridValidRowModel>({ label, rowLink, ...props }: GridP
     <Stack>
       <DataGrid
         aria-label={label}
-        localeText={{ en: enUS, ru: ruRU }[language].components.MuiDataGrid.defaultProps.localeText}
+        localeText={LOCALE_TEXT}
         onRowClick={open}
         onCellKeyDown={(cell, { key, target, currentTarget }) => key === 'Enter' && target === currentTarget && open?.(cell)}
         columnHeaderHeight={40}
