@@ -41,7 +41,7 @@ export const createTally = (plan) => {
     /** Someone could not go on, which ends the run. */
     strand: (error: Error) => {
       abandoned = true
-      breach(`Stranded: ${error.stack}`)
+      breach(`Stranded: ${error.message}`)
     },
     isAbandoned: () => abandoned,
     isDone: () => abandoned || isFulfilled(),

@@ -26,9 +26,7 @@ export default class Ride {
     } else if (random.chance(0.93) && await this.inspect()) {
       await this.getIn()
     }
-    if (isBooking(this.rental.state)) {
-      await this.cancel()
-    }
+    await this.cancelIfStillBooked()
     if (isTrip(this.rental.state)) {
       await this.travel()
       await this.end()
@@ -40,7 +38,6 @@ export default class Ride {
     while (isActive(await this.look())) {
       await this.driver.rounds.passTime()
     }
-    this.diary.waitEnded = await this.driver.timed(() => {})
   }
 
   /** False if the booking ran out first. */
@@ -78,7 +75,7 @@ export default class Ride {
     }
   }
 
-  private async cancel() {
+  private async cancelIfStillBooked() {
     const cancelling = await this.repeat(() => this.ask(rentalApi.cancel), (state) => !isBooking(state))
     this.diary.waitEnded ??= cancelling
   }
@@ -150,7 +147,9 @@ export default class Ride {
     return this.driver.timed(() => isReached(this.rental.state) || keepTrying(async () => {
       await attempt()
       return isReached(this.rental.state)
-    }))
+    })).catch((error) => {
+      throw new Error(`Rental ${this.rental.id} stays ${this.rental.state}, with its car ${this.car.locked ? 'locked' : 'open'}. ${error}`)
+    })
   }
 
   /** As the app does, it reads the rental again after a refusal. */
