@@ -274,6 +274,18 @@ describe('the fair meter', () => {
     expect(await ride.end()).toMatchObject({ costTotal: 2400, unansweredEndAt: null })
   })
 
+  test.each([[9, 300], [11, 2100]])('with End at minute 10, a late report of a move at minute %i makes it %i', async (minute, cost) => {
+    const ride = await startTrip(world)
+    const at = new Date(world.ctx.clock.now().getTime() + minute * 60_000).toISOString()
+    pass(10)
+    await ride.unanswered('end')
+    pass(60)
+    Object.assign(ride.car.condition, northOf(3000), { odometerKm: 10_004 })
+    await ride.car.report({ at })
+    await ride.car.report()
+    expect((await ride.end()).costTotal).toBe(cost)
+  })
+
   test('is not lost to GPS noise in between', async () => {
     const ride = await withUnansweredEnd()
     await ride.car.report(northOf(90))

@@ -20,4 +20,7 @@ export const list = async (db: Db, rentalId: string): Promise<Point[]> => (await
   ORDER BY place
 `.execute(db)).rows
 
+export const findLast = (db: Db, rentalId: string): Promise<Point & { at: Date } | undefined> =>
+  db.selectFrom('trackPoints').select(['lat', 'lng', 'at']).where('rentalId', '=', rentalId).orderBy('seq', 'desc').limit(1).executeTakeFirst()
+
 export const removeOlder = (db: Db, before: Date): Promise<unknown> => db.deleteFrom('trackPoints').where('at', '<', before).execute()

@@ -1,5 +1,6 @@
 import { isTrip, LIMITS } from '@hvilina/rules'
 import * as alertModel from '../../models/rentals/alertModel'
+import * as trackModel from '../../models/rentals/trackModel'
 import * as BonusService from '../billing/BonusService'
 import { type Context, inTransaction, type Tx } from '../context'
 import { hasActiveRental, type HeldCar, type HeldRental, holdCar, save, tellDriver } from '../rentals/held'
@@ -32,6 +33,17 @@ const borderCrossed: Reaction = {
   },
 }
 
+/** A car that lost its signal on the way in tells only later where it came to stand. That is no driving on. */
+const arrivedBeforeEnd: Reaction = {
+  isDue: ({ rental, car }) => rental.unansweredEnd !== null && car.trackedKm > rental.unansweredEnd.trackedKm,
+  run: async (tx, { rental: { id, unansweredEnd: end }, car: { trackedKm, odometerKm } }) => {
+    const stop = await trackModel.findLast(tx.db, id)
+    if (end && stop && stop.at.getTime() < end.ms) {
+      Object.assign(end, { lat: stop.lat, lng: stop.lng, trackedKm, odometerKm })
+    }
+  },
+}
+
 const droveOnAfterEnd: Reaction = {
   isDue: ({ rental, car }) => rental.unansweredEnd !== null && hasClearlyLeft(car, rental.unansweredEnd),
   run: async (tx, { rental }) => {
@@ -60,7 +72,7 @@ const refuelled: Reaction = {
   },
 }
 
-const REACTIONS = [engineStarted, borderCrossed, droveOnAfterEnd, backInTouch, refuelled]
+const REACTIONS = [engineStarted, borderCrossed, arrivedBeforeEnd, droveOnAfterEnd, backInTouch, refuelled]
 
 const needsReaction = (held: HeldCar): boolean =>
   held.car.unlockSeen || (hasActiveRental(held) && REACTIONS.some(({ isDue }) => isDue(held)))
