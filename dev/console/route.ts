@@ -10,7 +10,7 @@ export interface Reach extends Simulation {
   addresses: Addresses
 }
 
-export interface ConsoleRoute {
+interface ConsoleRoute {
   endpoint: Endpoint
   serve: (reach: Reach, req: Request) => unknown
 }

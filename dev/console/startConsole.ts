@@ -18,7 +18,7 @@ import type { Reach } from './route'
 /** What the console's page links to. */
 export type Links = Pick<Addresses, 'app' | 'office'>
 
-export interface RunningConsole {
+interface RunningConsole {
   url: string
   close: () => void
 }

@@ -6,7 +6,7 @@ const REPEAT_MS = 250
 const GIVE_UP_MS = 60_000
 const MARK = 'echo-'
 
-export interface Echo {
+interface Echo {
   /** Wraps the backend's link to the cars, to catch the marks on their way in. */
   tap: (link: CarLink) => CarLink
   /** Resolves once the backend is listening, and has heard all that the fleet has reported so far. */

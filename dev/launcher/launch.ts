@@ -9,7 +9,7 @@ import { findLanAddress, type PortSetting, preflight } from './preflight'
 import { runTool, type ToolRun } from './tools'
 
 /** Where the app runs, if anywhere. */
-export type Mode = 'browser' | 'phone' | 'backend'
+type Mode = 'browser' | 'phone' | 'backend'
 
 const BACKEND_PORTS: PortSetting[] = ['PORT', 'DEV_CONSOLE_PORT']
 

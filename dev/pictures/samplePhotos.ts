@@ -2,7 +2,7 @@ import type { CarSide } from '@hvilina/types'
 
 // Drawings that stand in for photographs, as SVG: the browser's camera takes them, and the seed stores them.
 
-export const SAMPLE_SIZE = { width: 1200, height: 900 }
+const SAMPLE_SIZE = { width: 1200, height: 900 }
 
 const picture = (content: string): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${SAMPLE_SIZE.width}" height="${SAMPLE_SIZE.height}" viewBox="0 0 400 300"

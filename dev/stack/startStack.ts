@@ -11,7 +11,7 @@ import { type Simulation, startSimulation } from './startSimulation'
 
 type StackSettings = Omit<DevSettings, 'DEV_APP_PORT' | 'DEV_OFFICE_PORT'>
 
-export interface StackOptions {
+interface StackOptions {
   /** For photos, and what the stand-ins keep between starts. */
   dataFolder: string
   /** This machine's address on the local network. With it, the backend serves that network too. */

@@ -14,7 +14,7 @@ const CARD_YEARS = 3
 
 type Backend = Pick<DevBackend, 'ctx' | 'provider'>
 
-export interface TestDriver {
+interface TestDriver {
   id: string
   phone: string
   token: string

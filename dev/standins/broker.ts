@@ -2,7 +2,7 @@ import { createServer } from 'node:net'
 import listen from '@hvilina/backend/utils/listen'
 import { Aedes } from 'aedes'
 
-export interface Broker {
+interface Broker {
   url: string
   close: () => Promise<void>
 }

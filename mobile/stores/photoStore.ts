@@ -1,4 +1,3 @@
-import { useShallow } from 'zustand/react/shallow'
 import type { Photo } from '@/ports'
 import { createPersonalStore } from './keptStore'
 
@@ -12,10 +11,6 @@ interface KeptPhoto {
 const usePhotoStore = createPersonalStore<Record<string, KeptPhoto>>('photos', {})
 
 export const useKeptPhoto = (slot: string): KeptPhoto | undefined => usePhotoStore((photos) => photos[slot])
-
-/** The server's id for each slot; null where it is empty or not yet uploaded. */
-export const usePhotoIds = (slots: readonly string[]): (string | null)[] =>
-  usePhotoStore(useShallow((photos) => slots.map((slot) => photos[slot]?.id ?? null)))
 
 export const keepPhoto = (slot: string, photo: Photo): void => {
   usePhotoStore.setState({ [slot]: { photo, id: null } })

@@ -2,7 +2,7 @@ import type { Formatter } from '@hvilina/format'
 import type { Country, Duty, Operator } from '@hvilina/types'
 import { createContext, use } from 'react'
 
-export interface Office {
+interface Office {
   operator: Operator
   can: (duty: Duty) => boolean
   country: Country

@@ -1,6 +1,6 @@
 import LocalizedStrings from 'localized-strings'
 
-export type OfficeLanguage = 'en' | 'ru'
+type OfficeLanguage = 'en' | 'ru'
 
 const STORAGE_KEY = 'language'
 

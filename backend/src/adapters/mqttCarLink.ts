@@ -7,7 +7,7 @@ import type { Logger } from '../utils/logger'
 
 const MAX_MESSAGE_BYTES = 2048
 
-export interface MqttCarLink extends CarLink {
+interface MqttCarLink extends CarLink {
   close: () => Promise<void>
 }
 

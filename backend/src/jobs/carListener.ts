@@ -7,7 +7,7 @@ import * as VerdictService from '../services/cars/VerdictService'
 import type { Context } from '../services/context'
 import type { Job } from './job'
 
-export interface CarListener {
+interface CarListener {
   jobs: Job[]
   stop: () => Promise<void>
 }

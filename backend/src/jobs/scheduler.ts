@@ -2,7 +2,7 @@ import type { Context } from '../services/context'
 import { withFacts } from '../utils/logger'
 import type { Job } from './job'
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs every job once more, in order, without waiting for its turn. */
   runAll: () => Promise<void>
   stop: () => Promise<unknown>

@@ -5,7 +5,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client'
 import * as carModel from '../models/fleet/carModel'
 import type { Context } from '../services/context'
 
-export interface Metrics {
+interface Metrics {
   /** Wraps the API, to time its requests. */
   timing: (api: RequestListener) => RequestListener
   /** Answers Prometheus. It belongs on a port of its own, which the public can't reach. */

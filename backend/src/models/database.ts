@@ -23,8 +23,13 @@ types.setTypeParser(pg.types.builtins.DATE, String)
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
+// A host that dies closes no socket. PostgreSQL would keep its sessions, and the drivers' locks in them, for two hours.
+const NOTICE_DEAD_HOSTS = 'SET tcp_keepalives_idle = 10; SET tcp_keepalives_interval = 5; SET tcp_keepalives_count = 3; SET tcp_user_timeout = 30000'
+
 export const createPool = (connectionString: string, max: number, log: Logger): pg.Pool => {
-  const pool = new pg.Pool({ connectionString, max, types, connectionTimeoutMillis: 10_000 })
+  const pool = new pg.Pool({
+    connectionString, max, types, connectionTimeoutMillis: 10_000, keepAlive: true, onConnect: (client) => client.query(NOTICE_DEAD_HOSTS),
+  })
   // A cut connection fails its own query. With no listener, it would end the process too.
   pool.on('connect', (client) => client.on('error', (error) => log.warn('A database connection failed', { error })))
   pool.on('error', () => {})

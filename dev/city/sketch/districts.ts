@@ -33,7 +33,7 @@ const NEIGHBOURHOOD_M2 = 1_100_000
 const BOROUGH_M2 = 4_000_000
 const RIVER_PARK_M2 = 170_000
 
-export interface Districts {
+interface Districts {
   streets: Street[]
   parks: Vec[][]
 }

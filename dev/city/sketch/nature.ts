@@ -41,7 +41,7 @@ export const isInLake = (point: Vec): boolean => LAKES.some(({ at, length, width
   return gap(point, at) < 2 * length && Math.hypot(dot(offset, along) / length, dot(offset, across(along)) / width) < 1.15
 })
 
-export interface Nature {
+interface Nature {
   river: Vec[]
   /** The banks of the river and of the lakes. */
   shores: Vec[][]

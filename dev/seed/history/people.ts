@@ -48,7 +48,7 @@ const addDriver = async (services: Services, number: number, card: 'ok' | 'decli
   return id
 }
 
-export interface Drivers {
+interface Drivers {
   regulars: string[]
   /** Their cards decline. */
   debtors: string[]

@@ -30,7 +30,7 @@ export interface PastTrip {
   endedAt: number
 }
 
-export interface Cast {
+interface Cast {
   regulars: string[]
   /** Each takes one trip for each time that they are named, spread over the month. */
   occasionals: string[]

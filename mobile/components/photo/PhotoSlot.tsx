@@ -14,7 +14,7 @@ import CameraOverlay from './CameraOverlay'
 import PhotoTile from './PhotoTile'
 
 interface PhotoSlotProps {
-  /** The name that the photo is kept under, and that `usePhotoIds` takes. */
+  /** The name that the photo is kept under. */
   slot: string
   label: string
   /** What to aim at; it stands over the viewfinder. */

@@ -1,7 +1,7 @@
 import { happened, LIMITS, MINUTE_MS, SECOND_MS, waitingOf } from '@hvilina/rules'
 import type { Meter } from '@hvilina/types'
 
-export interface WaitingPhase {
+interface WaitingPhase {
   /** `stopped` is the time for the inspection; `unbilled` follows an unlock that the car left unanswered. */
   name: 'free' | 'stopped' | 'paid' | 'unbilled'
   /** In whole seconds, so that a countdown shows 0:00 only at its end. */

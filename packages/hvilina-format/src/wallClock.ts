@@ -1,6 +1,6 @@
 export type Instant = Date | string | number
 
-export interface WallTime {
+interface WallTime {
   /** `YYYY-MM-DD` */
   date: string
   /** `HH:mm` */

@@ -1,8 +1,8 @@
 import type { UserStatus } from '@hvilina/types'
 
-export type BookingObstacle = 'not_signed_in' | 'not_approved' | 'debt_open' | 'no_card' | 'rental_active' | 'car_taken'
+type BookingObstacle = 'not_signed_in' | 'not_approved' | 'debt_open' | 'no_card' | 'rental_active' | 'car_taken'
 
-export interface BookingFacts {
+interface BookingFacts {
   driver: { status: UserStatus, debt: number, hasCard: boolean } | null
   hasActiveRental: boolean
   carIsFree: boolean

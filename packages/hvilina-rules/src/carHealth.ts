@@ -2,13 +2,13 @@ import type { CarCondition, CarHold, ServiceReason } from '@hvilina/types'
 import { LIMITS } from './limits'
 import { type ZoneMap, zoneRefusal } from './zones'
 
-export interface IdleCar extends Pick<CarCondition, 'lat' | 'lng' | 'fuelPct'> {
+interface IdleCar extends Pick<CarCondition, 'lat' | 'lng' | 'fuelPct'> {
   hold: CarHold | null
   silent: boolean
   locked: boolean
 }
 
-export type IdleState = { state: 'free', serviceReason: null } | { state: 'service', serviceReason: ServiceReason }
+type IdleState = { state: 'free', serviceReason: null } | { state: 'service', serviceReason: ServiceReason }
 
 const serviceReasonOf = (car: IdleCar, zones: ZoneMap): ServiceReason | null => {
   if (car.hold) {

@@ -3,9 +3,9 @@ import { waitingOf } from './waiting'
 
 export type RentalAction = CommandName | 'cancel' | 'arrive' | 'inspect' | 'insure' | 'report' | 'refuel' | 'rate'
 
-export const BOOKING_STATES: readonly RentalState[] = ['booked', 'waiting_paid', 'inspecting']
-export const TRIP_STATES: readonly RentalState[] = ['driving', 'parked']
-export const ACTIVE_STATES: readonly RentalState[] = [...BOOKING_STATES, ...TRIP_STATES]
+const BOOKING_STATES: readonly RentalState[] = ['booked', 'waiting_paid', 'inspecting']
+const TRIP_STATES: readonly RentalState[] = ['driving', 'parked']
+const ACTIVE_STATES: readonly RentalState[] = [...BOOKING_STATES, ...TRIP_STATES]
 
 export const isBooking = (state: RentalState): boolean => BOOKING_STATES.includes(state)
 export const isTrip = (state: RentalState): boolean => TRIP_STATES.includes(state)

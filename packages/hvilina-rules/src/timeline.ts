@@ -21,7 +21,7 @@ export const tripMs = (events: MeterEvent[], now: number): number => {
   return startedAt === null ? 0 : Math.max(0, meterTime(events, now) - startedAt)
 }
 
-export interface TimeSpent {
+interface TimeSpent {
   driving: number
   parked: number
 }

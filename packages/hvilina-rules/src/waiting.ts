@@ -3,7 +3,7 @@ import { LIMITS } from './limits'
 import { MINUTE_MS } from './time'
 import { meterTime, timeOf } from './timeline'
 
-export interface Waiting {
+interface Waiting {
   /** What the waiting clock has counted. */
   waitedMs: number
   freeLeftMs: number

@@ -10,7 +10,7 @@ type Polygon = Extract<Area, { type: 'Polygon' }>
 /** Zones made ready for many lookups: plain polygons by kind, each with its bounding box. */
 export type ZoneMap = Record<ZoneKind, Polygon[]>
 
-export type ZoneRefusal = 'outside_zone' | 'no_parking'
+type ZoneRefusal = 'outside_zone' | 'no_parking'
 
 export const polygonsOf = (area: Area): Polygon['coordinates'][] => (area.type === 'Polygon' ? [area.coordinates] : area.coordinates)
 

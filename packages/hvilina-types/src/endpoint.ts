@@ -34,7 +34,7 @@ export type ReplyOf<E extends Endpoint> = E extends { reply: infer Reply } ? z.o
 /** The arguments of a client's call: the input may be left out where an operation takes none. */
 export type CallArgs<E extends Endpoint> = Part & keyof E extends never ? [] : [input: InputOf<E>]
 
-export interface HttpRequest {
+interface HttpRequest {
   method: Endpoint['method']
   url: string
   params: object | undefined

@@ -2,7 +2,7 @@ import type { Point } from '@hvilina/types'
 import L from 'leaflet'
 import { PANES } from './panes'
 
-export interface MapSetup {
+interface MapSetup {
   centre: Point
   zoom: number
   /** False for a picture of a map, which lets the page scroll over it. */

@@ -24,7 +24,7 @@ export const positionIcon = (): L.DivIcon => iconOf(POSITION_PIN)
 
 export const destinationIcon = (): L.DivIcon => iconOf(DESTINATION_PIN, [DESTINATION_PIN.size / 2, DESTINATION_PIN.size])
 
-export interface PinLook {
+interface PinLook {
   /** The tooltip. */
   label: string
   carClass?: CarClass

@@ -1,7 +1,7 @@
 import { Box, Paper, Typography } from '@mui/material'
 import type { ReactNode } from 'react'
 
-export interface Stat {
+interface Stat {
   label: string
   value: ReactNode
   note?: ReactNode

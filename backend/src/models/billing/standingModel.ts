@@ -2,7 +2,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely'
 import type { Db } from '../database'
 import { prepareOne } from '../prepared'
 
-export interface Standing {
+interface Standing {
   /** A charge counts from its first decline on. One that is only pending does not. */
   debt: number
   hasCard: boolean

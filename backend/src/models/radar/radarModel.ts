@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Db } from '../database'
 import type { RadarRow } from './tables'
 
-export interface Sighting extends RadarRow {
+interface Sighting extends RadarRow {
   car: Pick<Car, 'id' | 'model' | 'lat' | 'lng'> | null
 }
 

@@ -1,6 +1,6 @@
 import type { Db, Tables } from '../database'
 
-export type QuoteRow = Tables['quotes']
+type QuoteRow = Tables['quotes']
 
 export const insert = (db: Db, quote: QuoteRow): Promise<unknown> => db.insertInto('quotes').values(quote).execute()
 

@@ -1,7 +1,7 @@
 import { isBooking, LIMITS, MINUTE_MS, waitingOf } from '@hvilina/rules'
 import type { RentalRow } from '../../models/rentals/tables'
 
-export interface Deadline {
+interface Deadline {
   kind: 'free_wait_ending' | 'paid_wait' | 'auto_cancel_soon' | 'auto_cancel' | 'parked_long'
   dueMs: number
   /** The time that the deadline is about, which its notice names. */

@@ -63,7 +63,6 @@ export const ratesSchema = z.object({
   freeWaitMin: countSchema,
   extInsuranceRate: kopecksSchema,
 })
-export type Rates = z.infer<typeof ratesSchema>
 
 export const tariffSchema = ratesSchema.extend({
   id: idSchema,

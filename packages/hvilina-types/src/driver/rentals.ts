@@ -100,8 +100,7 @@ export type Refusal = z.infer<typeof refusalSchema>
 export const verdictSchema = carReplySchema.extend({ reason: refusalSchema.optional(), message: z.string().optional() })
 export type Verdict = z.infer<typeof verdictSchema>
 
-export const commandResultSchema = verdictSchema.extend({ rental: rentalSchema })
-export type CommandResult = z.infer<typeof commandResultSchema>
+const commandResultSchema = verdictSchema.extend({ rental: rentalSchema })
 
 export const quoteSchema = fixPriceSchema.extend({ id: idSchema, expiresAt: instantSchema })
 export type Quote = z.infer<typeof quoteSchema>

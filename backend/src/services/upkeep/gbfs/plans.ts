@@ -7,7 +7,7 @@ import translated from './translated'
 type Plan = GbfsData<'system_pricing_plans'>['plans'][number]
 
 /** A Fix price depends on the destination and a Pass is bought ahead, and GBFS has words for neither. */
-export type PublishedTariff = Tariff & { kind: 'minute' | 'daily' }
+type PublishedTariff = Tariff & { kind: 'minute' | 'daily' }
 
 const DAY_MIN = DAY_MS / MINUTE_MS
 

@@ -9,7 +9,7 @@ export interface GeoFeature {
   shape: Shape
 }
 
-export interface GeoDocument {
+interface GeoDocument {
   features: GeoFeature[]
   attribution: string | null
 }
