@@ -3,8 +3,8 @@ import { sql } from 'kysely'
 import type { Db } from '../database'
 import { listPage, withinPeriod } from '../lists'
 
-/** Few enough rows that turning them into text delays no other request by more than some milliseconds. */
-const BATCH_SIZE = 250
+/** Few enough rows that turning them into text delays no other request by more than a millisecond or two. */
+const BATCH_SIZE = 100
 
 export interface LedgerLine {
   at: Date

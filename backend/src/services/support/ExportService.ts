@@ -27,7 +27,6 @@ const dialectOf = ({ language }: Voice): Options => ({
 })
 
 const toCells = ({ config: { country } }: Context, voice: Voice, line: ledgerModel.LedgerLine): Cells => ({
-  ...wallTime(line.at, country.timeZone),
   operation: voice.say(`export.operation.${line.operation}`),
   item: voice.say(`export.item.${line.item}`),
   amount: line.amount / 100,
@@ -39,6 +38,8 @@ const toCells = ({ config: { country } }: Context, voice: Voice, line: ledgerMod
   driver: line.fullName,
   operator: line.operator,
   reason: line.reason,
+  // Last, because V8 builds an object that begins with a spread many times more slowly.
+  ...wallTime(line.at, country.timeZone),
 })
 
 const csvChunks = async function* (ctx: Context, query: ExportQuery): AsyncGenerator<string> {

@@ -9,7 +9,8 @@ import { readTable } from './carFile/readTable'
 import decodeFile from './decodeFile'
 import { toPapersRow } from './FleetService'
 
-const ROWS_PER_WRITE = 500
+/** Few enough that sealing their PINs and building their statement holds up no car command. */
+const ROWS_PER_WRITE = 100
 
 const reportOf = ({ steps, faults }: ImportPlan, ignoredColumns: string[]): CarImport => ({
   cars: steps.map(({ row, effect, known, papers: { fuelPin, ...papers } }) =>
