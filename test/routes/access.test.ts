@@ -1,4 +1,4 @@
-import { accountApi, systemApi } from '@hvilina/types'
+import { accountApi, officeSessionApi, systemApi } from '@hvilina/types'
 import { newApplicant } from '../support/applicants'
 import { newOperator } from '../support/operators'
 import { useWorld } from '../support/world'
@@ -12,6 +12,7 @@ const ROLES = ['support', 'fleet', 'admin']
 const world = useWorld()
 let departures
 let standing
+const operators = {}
 
 const newScene = (caller) => createScene(world, caller === 'applicant' ? () => newApplicant(world) : undefined)
 
@@ -28,11 +29,13 @@ const callBlocked = async (user, ...request) => {
 }
 
 /** A user among the callers is the one of `scene`. */
-const callAs = async (caller, scene, ...request) => {
-  if (caller === 'guest' || ROLES.includes(caller)) {
-    return (caller === 'guest' ? world.guest : await newOperator(world, caller)).call(...request)
+const callAs = async (caller, scene, endpoint, input) => {
+  if (ROLES.includes(caller)) {
+    const operator = endpoint === officeSessionApi.signOut ? newOperator(world, caller) : operators[caller] ??= newOperator(world, caller)
+    return (await operator).call(endpoint, input)
   }
-  return caller === 'blocked driver' ? callBlocked(await scene.user(), ...request) : (await scene.user()).call(...request)
+  const client = caller === 'guest' ? world.guest : await scene.user()
+  return caller === 'blocked driver' ? callBlocked(client, endpoint, input) : client.call(endpoint, input)
 }
 
 /** A session of the wrong kind is none, and what belongs to someone else is not found. */
@@ -55,7 +58,7 @@ const tryAsEveryone = async (endpoint, admitted) => {
   const first = await prepare(admitted[0])
   const responses = {}
   for (const caller of CALLERS.filter((candidate) => !admitted.includes(candidate))) {
-    const isOwner = admitted[0] !== 'applicant' && ['driver', 'blocked driver'].includes(caller)
+    const isOwner = admitted[0] === 'driver' && caller === 'blocked driver'
     responses[caller] = await callAs(caller, isOwner ? first.scene : standing[caller] ?? standing.driver, endpoint, first.input)
   }
   for (const caller of admitted) {
