@@ -1,9 +1,10 @@
-import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely'
+import { Kysely, Migrator, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import migrations from '../migrations'
 import type { Logger } from '../utils/logger'
 import type { AccountTables } from './accounts/tables'
 import type { BillingTables } from './billing/tables'
+import CamelCaseRows from './CamelCaseRows'
 import type { FleetTables } from './fleet/tables'
 import { withStatementNames } from './prepared'
 import type { RadarTables } from './radar/tables'
@@ -38,7 +39,7 @@ export const createPool = (connectionString: string, max: number, log: Logger): 
 
 export const createDb = (pool: pg.Pool): Db => new Kysely<Tables>({
   dialect: new PostgresDialect({ pool: withStatementNames(pool) }),
-  plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  plugins: [new CamelCaseRows()],
 })
 
 /** Kysely holds a lock meanwhile, so instances may start together. */

@@ -22,7 +22,7 @@ export const route = <E extends Endpoint, Caller>(endpoint: E, guard: Guard<Call
       const caller = await guard.identify(ctx, req)
       const voice = voiceOf(ctx, req)
       const input = await readInput(req, res, voice.language)
-      const answer = await controller(ctx, { ...input, caller, voice, req, res } as Call<E, Caller>)
+      const answer = await controller(ctx, { caller, voice, req, res, ...input } as Call<E, Caller>)
       if (typeof answer === 'function') {
         return answer(res)
       }

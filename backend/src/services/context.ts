@@ -49,7 +49,7 @@ export const inTransaction = async <Result>(ctx: Context, work: (tx: Tx) => Prom
   const zones = await zonesOf(ctx)
   const followUps: Parameters<Tx['afterCommit']>[] = []
   const afterCommit: Tx['afterCommit'] = (...followUp) => followUps.push(followUp)
-  const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, zones, afterCommit }))
+  const result = await ctx.db.transaction().execute((db) => work({ zones, afterCommit, ...ctx, db }))
   followUps.forEach(([name, followUp]) => ctx.background.run(name, () => followUp(ctx), ctx.log))
   return result
 }

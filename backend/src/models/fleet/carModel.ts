@@ -1,13 +1,19 @@
+import type { Car } from '@hvilina/types'
 import { sql } from 'kysely'
 import type { Db } from '../database'
 import { prepareRow, prepareRows } from '../prepared'
 import type { CarRow, CarStatus } from './tables'
 
-const LISTED = ['id', 'plate', 'model', 'class', 'body', 'lat', 'lng', 'fuelPct', 'fullRangeKm', 'state', 'updatedAt'] as const
+type FreeCar = Omit<Car, 'state' | 'rangeKm'> & Pick<CarRow, 'fullRangeKm'>
 
-export const listFree = (db: Db): Promise<Pick<CarRow, typeof LISTED[number]>[]> =>
-  // Cars of one model side by side compress better.
-  db.selectFrom('cars').select(LISTED).where('state', '=', 'free').orderBy('model').orderBy('plate').execute()
+/** As one JSON value, which Node parses many times faster than thousands of rows. Cars of one model side by side compress better. */
+export const listFree = async (db: Db): Promise<FreeCar[]> => (await sql<{ cars: FreeCar[] | null }>`
+  SELECT json_agg(free ORDER BY model, plate) AS cars FROM (
+    SELECT id, plate, model, class, body, lat, lng, fuel_pct AS "fuelPct", full_range_km AS "fullRangeKm",
+      to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"
+    FROM cars WHERE state = 'free'
+  ) AS free
+`.execute(db)).rows[0]?.cars ?? []
 
 export const countByState = (db: Db): Promise<{ state: CarRow['state'], count: number }[]> =>
   db.selectFrom('cars').select(['state', db.fn.countAll<number>().as('count')]).groupBy('state').execute()

@@ -8,8 +8,10 @@ import { CATALOGUE_AGE_MS, type Context } from '../context'
 
 const CAR_LIST_AGE_MS = 950
 
-const listFreeCars = async (db: Db): Promise<Car[]> => (await carModel.listFree(db)).map(({ fullRangeKm, updatedAt, ...car }) =>
-  ({ ...car, rangeKm: rangeKmOf({ fuelPct: car.fuelPct, fullRangeKm }), updatedAt: updatedAt.toISOString() }))
+const listFreeCars = async (db: Db): Promise<Car[]> => (await carModel.listFree(db)).map((car) => {
+  const { id, plate, model, body, lat, lng, fuelPct, updatedAt } = car
+  return { id, plate, model, class: car.class, body, state: 'free', lat, lng, fuelPct, rangeKm: rangeKmOf(car), updatedAt }
+})
 
 /** Every phone polls the same public lists, so each is read and packed once for all of them. */
 const sharedList = (key: string, maxAgeMs: number, list: (db: Db) => Promise<unknown[]>) =>

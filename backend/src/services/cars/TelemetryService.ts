@@ -14,12 +14,12 @@ const MAX_QUEUED_REPORTS = 100_000
 const STORE_TRIES = 6
 const RETRY_MS = 500
 
-export const hear = (ctx: Context, telematicsId: string, { at, ...telemetry }: Telemetry): void => {
+export const hear = (ctx: Context, telematicsId: string, telemetry: Telemetry): void => {
   if (ctx.telemetry.size() >= MAX_QUEUED_REPORTS) {
     throw new Error('Too many reports are waiting for the database')
   }
   // A report from the future would outrank every true one after it.
-  ctx.telemetry.add({ ...telemetry, telematicsId, ms: Math.min(Date.parse(at), ctx.clock.now().getTime()) })
+  ctx.telemetry.add({ telematicsId, ms: Math.min(Date.parse(telemetry.at), ctx.clock.now().getTime()), ...telemetry })
 }
 
 /** The rentals are only read: whatever changes one needs its driver's lock first, and so a transaction of its own. */

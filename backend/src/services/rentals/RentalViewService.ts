@@ -80,7 +80,7 @@ const findRow = async (ctx: Context, id: string, userId?: string): Promise<Row> 
 }
 
 /** For rows that were active when they were read, and so have no rating. */
-export const showHeld = (ctx: Context, { rental, car }: HeldRental): Promise<Rental> => show(ctx, { ...car, ...rental, rating: null })
+export const showHeld = (ctx: Context, { rental, car }: HeldRental): Promise<Rental> => show(ctx, { rating: null, ...car, ...rental })
 
 export const find = async (ctx: Context, id: string, userId?: string): Promise<Rental> => show(ctx, await findRow(ctx, id, userId))
 
