@@ -15,4 +15,4 @@ COPY --from=build /opt/hvilina/backend backend
 COPY --from=build /opt/hvilina/admin/dist admin/dist
 RUN install -d -o node -g node -m 700 /var/lib/hvilina
 USER node
-CMD ["node", "backend/dist/index.js"]
+CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=8", "backend/dist/index.js"]

@@ -16,7 +16,7 @@ const createApp = (ctx: Context): Express => {
   // The lists that phones poll carry ETags of their own, and nothing else may be cached.
   app.disable('etag')
 
-  app.use(helmet(), nocache(), compression({ threshold: '4kb' }))
+  app.use(helmet(), nocache())
   if (ctx.config.corsOrigins.length > 0) {
     app.use(cors({ origin: ctx.config.corsOrigins, exposedHeaders: ['ETag'], maxAge: 3600 }))
   }
@@ -25,7 +25,7 @@ const createApp = (ctx: Context): Express => {
     app[endpoint.method](endpoint.path, (req, res) => serve(requestScope(ctx, req, res), req, res))
   }
   if (ctx.config.officeFolder) {
-    app.use(officePages(ctx.config.officeFolder))
+    app.use(compression(), officePages(ctx.config.officeFolder))
   }
   app.use(() => {
     throw new AppError('not_found')

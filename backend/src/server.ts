@@ -43,7 +43,7 @@ const createContext = (config: Config, adapters: Adapters, log: Logger, pool: pg
     limiter: createLimiter(pool, config.sharedLimitScale, vault.fingerprint),
     memo: createMemo(),
     background: createBackground(log),
-    telemetry: createBatcher({ lingerMs: 50, maxBatch: 2000, handle: (reports) => TelemetryService.store(ctx, reports) }),
+    telemetry: createBatcher({ lingerMs: 200, maxBatch: 2000, handle: (reports) => TelemetryService.store(ctx, reports) }),
     verdicts: createSignals(),
   }
   return ctx

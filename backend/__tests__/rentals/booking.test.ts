@@ -197,7 +197,8 @@ test('history pages from the newest rental to the oldest, and a trip can be rate
   await driver.ok(rentalApi.rate, { params, body: { stars: 2 } })
   await driver.ok(rentalApi.rate, { params, body: { stars: 5, comment: ' Clean ' } })
 
-  const first = await driver.ok(rentalApi.history, { query: {} })
+  const { body: first, headers } = await driver.call(rentalApi.history, { query: {} })
+  expect(headers['content-encoding']).toBe('gzip')
   const second = await driver.ok(rentalApi.history, { query: { cursor: first.next } })
   expect([...first.items, ...second.items].map((rental) => rental.id)).toEqual(ids)
   expect(second).toMatchObject({ next: null, items: [{ rating: null }, { rating: { stars: 5, comment: 'Clean' } }] })

@@ -64,3 +64,6 @@ export interface FleetTables {
 }
 
 export type CarRow = Selectable<CarsTable>
+
+/** As much of a car as telemetry works on. `updatedAt` is there once it has changed. */
+export type TrackedCar = CarStatus & Pick<CarRow, 'id' | 'telematicsId' | 'lat' | 'lng'> & { updatedAt?: Date }

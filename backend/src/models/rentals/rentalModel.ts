@@ -1,7 +1,7 @@
-import type { Insertable, Updateable } from 'kysely'
+import { type Insertable, sql, type Updateable } from 'kysely'
 import type { Db, Tables } from '../database'
-import { prepareOne, prepareRow } from '../prepared'
-import type { OwnedRentalRow, RentalRow } from './tables'
+import { prepareOne, prepareRow, prepareRows } from '../prepared'
+import type { RentalRow } from './tables'
 
 type NewRental = Omit<Insertable<Tables['rentals']>, 'events'> & Pick<RentalRow, 'events'>
 
@@ -18,24 +18,25 @@ export const save = (db: Db, { id, number, userId, carId, tariffId, terms, booke
 
 export const saveProblem = (db: Db, id: string, problem: RentalRow['problem']): Promise<unknown> => update(db, id, { problem })
 
-const lockDriverOf = prepareRow((db: Db, id: string) =>
-  db.selectFrom('users').select('id').where('id', '=', db.selectFrom('rentals').select('userId').where('id', '=', id)).forNoKeyUpdate())
-
-const find = prepareRow((db: Db, id: string) => db.selectFrom('rentals').selectAll().where('id', '=', id))
-
-/** Takes the lock of the rental's driver, which every change of a rental holds, and then reads the rental. */
-export const lock = async (db: Db, id: string): Promise<RentalRow | undefined> => {
-  await lockDriverOf(db, id)
-  return find(db, id)
-}
+/** Locks the driver first, since the condition needs their row. Locking the rental then gives it as it is after the wait. */
+export const lock = prepareRow((db: Db, id: string) => {
+  const rental = db.selectFrom('rentals').where('id', '=', id)
+  const lockedDriver = db.selectFrom('users').select('id').where('id', '=', rental.select('userId')).forNoKeyUpdate()
+  return rental.selectAll().where('userId', 'is not distinct from', lockedDriver).forNoKeyUpdate()
+})
 
 export const findActive = prepareRow((db: Db, by: { userId: string } | { carId: string }) =>
   db.selectFrom('rentals').selectAll().where((where) => where.and(by)).where('endedAt', 'is', null))
 
 export const findActiveId = async (db: Db, userId: string): Promise<string | undefined> => (await findActive(db, { userId }))?.id
 
-export const listActiveOn = (db: Db, carIds: string[]): Promise<OwnedRentalRow[]> =>
-  db.selectFrom('rentals').selectAll().where('carId', 'in', carIds).where('endedAt', 'is', null).$castTo<OwnedRentalRow>().execute()
+const WATCHED = ['id', 'carId', 'state', 'parkedRunCount', 'warnedAbroad', 'unansweredEnd', 'refuelled'] as const
+
+/** As much of a rental as tells whether a report bears on it. */
+export type WatchedRental = Pick<RentalRow, typeof WATCHED[number]>
+
+export const listWatched = prepareRows((db: Db, carIds: string[]) =>
+  db.selectFrom('rentals').select(WATCHED).where('carId', '=', sql<string>`ANY(${carIds})`).where('endedAt', 'is', null))
 
 /** Locks the driver of one rental whose deadline has come. A rental waits while its car has a command to answer. */
 export const claimDue = (db: Db, now: Date, passedOver: string[]): Promise<{ id: string } | undefined> => db
@@ -52,20 +53,16 @@ export const claimDue = (db: Db, now: Date, passedOver: string[]): Promise<{ id:
   .skipLocked()
   .executeTakeFirst()
 
-/** When a driver let bookings of a car go, newest first. */
-export const listLetGoTimes = async (db: Db, userId: string, carId: string, since: Date): Promise<Date[]> => {
-  const rows = await db.selectFrom('rentals')
-    .select('endedAt')
-    .where('carId', '=', carId)
-    .where('endedAt', '>', since)
-    .where('userId', '=', userId)
-    .where('state', '=', 'cancelled')
-    .where('closedBy', 'in', ['driver', 'timeout'])
-    .orderBy('endedAt', 'desc')
-    .$narrowType<{ endedAt: Date }>()
-    .execute()
-  return rows.map(({ endedAt }) => endedAt)
-}
+/** The bookings of a car that a driver let go, newest first. */
+export const listLetGo = prepareRows((db: Db, userId: string, carId: string, since: Date) => db
+  .selectFrom('rentals')
+  .select('endedAt')
+  .where('carId', '=', carId)
+  .where('endedAt', '>', since)
+  .where('userId', '=', userId)
+  .where('state', '=', 'cancelled')
+  .where('closedBy', 'in', ['driver', 'timeout'])
+  .orderBy('endedAt', 'desc'))
 
 export const listProblems = async (db: Db, userId: string, since: Date): Promise<NonNullable<RentalRow['problem']>[]> => {
   const rows = await db.selectFrom('rentals').select('problem').where('userId', '=', userId).where('endedAt', '>', since).execute()

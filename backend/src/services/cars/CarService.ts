@@ -1,6 +1,7 @@
 import { LIMITS, MINUTE_MS } from '@hvilina/rules'
 import type { CarHold } from '@hvilina/types'
 import * as carModel from '../../models/fleet/carModel'
+import * as carStatusModel from '../../models/fleet/carStatusModel'
 import type { CarRow } from '../../models/fleet/tables'
 import { orNotFound } from '../../utils/AppError'
 import { type Context, inTransaction, type Tx } from '../context'
@@ -10,7 +11,7 @@ import { reviewIfIdle } from './carStates'
 export const setHold = async (tx: Tx, carId: string, hold: CarHold | null): Promise<CarRow> => {
   const car = { ...orNotFound(await carModel.lock(tx.db, carId)), hold }
   reviewIfIdle(tx, car)
-  await carModel.saveStatus(tx.db, [car])
+  await carStatusModel.save(tx.db, [car])
   return car
 }
 
@@ -23,6 +24,6 @@ export const markSilent = async (ctx: Context, listeningSince: Date): Promise<vo
   await inTransaction(ctx, async (tx) => {
     const cars = (await carModel.lockNewlySilent(tx.db, lastHeardMs)).map((car) => ({ ...car, silent: true }))
     cars.forEach((car) => reviewIfIdle(tx, car))
-    await carModel.saveStatus(tx.db, cars)
+    await carStatusModel.save(tx.db, cars)
   })
 }

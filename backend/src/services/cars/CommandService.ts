@@ -1,5 +1,5 @@
 import { LIMITS, zoneRefusal } from '@hvilina/rules'
-import type { CommandName, CommandRequest, Refusal, Verdict } from '@hvilina/types'
+import { type CommandName, type CommandRequest, ERROR_STATUS, type Refusal, type Verdict } from '@hvilina/types'
 import type { CarRow } from '../../models/fleet/tables'
 import * as commandModel from '../../models/rentals/commandModel'
 import * as rentalModel from '../../models/rentals/rentalModel'
@@ -80,24 +80,33 @@ const dispatch = async (ctx: Context, { command, telematicsId }: Dispatch): Prom
   return refusal ? { ...reply, ok: false, reason: refusal } : reply
 }
 
+type Identity = Pick<CommandRow, 'requestId' | 'command' | 'carId'> & { rentalId?: string }
+
+/** A repeated request conflicts with its first, one way or another, and gets the result of that one instead. */
+const send = async (ctx: Context, asked: Identity, admit: (tx: Tx) => Promise<Dispatch>): Promise<Verdict> =>
+  dispatch(ctx, await inTransaction(ctx, admit).catch(async (error: unknown) => {
+    const isConflict = error instanceof AppError && ERROR_STATUS[error.code] === 409
+    const first = isConflict ? await commandModel.findByRequest(ctx.db, asked.requestId) : undefined
+    if (first?.carId !== asked.carId || first.command !== asked.command || first.rentalId !== (asked.rentalId ?? first.rentalId)) {
+      throw error
+    }
+    return { command: first }
+  }))
+
 export const sendAsDriver = async (ctx: Context, userId: string, rentalId: string, request: CommandRequest): Promise<Verdict> => {
   const { requestId, command } = request
   const createdAt = ctx.clock.now()
-  return dispatch(ctx, await inTransaction(ctx, async (tx) => {
+  return send(ctx, request, async (tx) => {
     const held = await holdRental(tx, rentalId, userId)
     if (request.rentalId !== rentalId || request.carId !== held.car.id) {
       throw new AppError('wrong_car')
-    }
-    const earlier = await commandModel.findByRequest(tx.db, requestId)
-    if (earlier?.rentalId === rentalId && earlier.command === command) {
-      return { command: earlier }
     }
     requireAllowed(held, command, createdAt)
     if (held.rental.state === 'inspecting' && !held.rental.inspected) {
       throw new AppError('not_inspected')
     }
     return store(tx, held, { requestId, command, createdAt, byStaff: false })
-  }))
+  })
 }
 
 interface StaffOrder {
@@ -110,12 +119,8 @@ interface StaffOrder {
 export const sendAsStaff = async (ctx: Context, order: StaffOrder, record: (tx: Tx) => Promise<unknown>): Promise<Verdict> => {
   const { carId, command, requestId } = order
   const createdAt = ctx.clock.now()
-  return dispatch(ctx, await inTransaction(ctx, async (tx) => {
+  return send(ctx, order, async (tx) => {
     const held = await holdCar(tx, carId, (await rentalModel.findActive(tx.db, { carId }))?.id ?? null)
-    const earlier = await commandModel.findByRequest(tx.db, requestId)
-    if (earlier?.carId === carId && earlier.command === command) {
-      return { command: earlier }
-    }
     if (hasActiveRental(held)) {
       requireAllowed(held, command, createdAt)
     } else if (isRented(held.car)) {
@@ -123,5 +128,5 @@ export const sendAsStaff = async (ctx: Context, order: StaffOrder, record: (tx: 
     }
     await record(tx)
     return store(tx, held, { requestId, command, createdAt, byStaff: true })
-  }))
+  })
 }

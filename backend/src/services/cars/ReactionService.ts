@@ -1,5 +1,7 @@
 import { isTrip, LIMITS } from '@hvilina/rules'
+import type { TrackedCar } from '../../models/fleet/tables'
 import * as alertModel from '../../models/rentals/alertModel'
+import type { WatchedRental } from '../../models/rentals/rentalModel'
 import * as trackModel from '../../models/rentals/trackModel'
 import * as BonusService from '../billing/BonusService'
 import { type Context, inTransaction, type Tx } from '../context'
@@ -8,9 +10,14 @@ import { hasClearlyLeft } from '../rentals/readings'
 import { resumeDriving } from '../rentals/transitions'
 import * as VerdictService from './VerdictService'
 
+export interface Watched {
+  car: TrackedCar
+  rental: WatchedRental | null
+}
+
 /** Each reaction compares stored rows, so one that a crash cut short is due again at the car's next report. */
 interface Reaction {
-  isDue: (held: HeldRental) => boolean
+  isDue: (watched: Watched & { rental: WatchedRental }) => boolean
   run: (tx: Tx, held: HeldRental) => Promise<void> | void
 }
 
@@ -74,8 +81,8 @@ const refuelled: Reaction = {
 
 const REACTIONS = [engineStarted, borderCrossed, arrivedBeforeEnd, droveOnAfterEnd, backInTouch, refuelled]
 
-const needsReaction = (held: HeldCar): boolean =>
-  held.car.unlockSeen || (hasActiveRental(held) && REACTIONS.some(({ isDue }) => isDue(held)))
+const needsReaction = ({ car, rental }: Watched): boolean =>
+  car.unlockSeen || (rental !== null && REACTIONS.some(({ isDue }) => isDue({ car, rental })))
 
 const react = async (tx: Tx, held: HeldCar): Promise<void> => {
   await VerdictService.confirmSeenUnlock(tx, held)
@@ -88,7 +95,7 @@ const react = async (tx: Tx, held: HeldCar): Promise<void> => {
 }
 
 /** Draws the consequences of what cars have just reported. */
-export const reactTo = async (ctx: Context, fleet: HeldCar[]): Promise<void> => {
+export const reactTo = async (ctx: Context, fleet: Watched[]): Promise<void> => {
   for (const { car, rental } of fleet.filter(needsReaction)) {
     await inTransaction(ctx, async (tx) => react(tx, await holdCar(tx, car.id, rental?.id ?? null)))
       .catch((error: unknown) => ctx.log.error('A report could not be acted on', { carId: car.id, error }))

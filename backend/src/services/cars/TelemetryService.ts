@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { isTrip } from '@hvilina/rules'
 import type { Telemetry } from '@hvilina/types'
-import * as carModel from '../../models/fleet/carModel'
+import * as carStatusModel from '../../models/fleet/carStatusModel'
 import * as alertModel from '../../models/rentals/alertModel'
 import * as rentalModel from '../../models/rentals/rentalModel'
 import * as trackModel from '../../models/rentals/trackModel'
 import { type Context, inTransaction, type Tx } from '../context'
-import type { HeldCar } from '../rentals/held'
 import { forgetOpenUnlock, isRented, release } from './carStates'
 import * as ReactionService from './ReactionService'
 import { type HeardReport, takeReport } from './report'
@@ -23,15 +23,15 @@ export const hear = (ctx: Context, telematicsId: string, telemetry: Telemetry): 
 }
 
 /** The rentals are only read: whatever changes one needs its driver's lock first, and so a transaction of its own. */
-const lockCars = async (tx: Tx, reports: HeardReport[]): Promise<Map<string, HeldCar>> => {
-  const cars = await carModel.lockByTelematicsIds(tx.db, [...new Set(reports.map(({ telematicsId }) => telematicsId))])
+const lockCars = async (tx: Tx, reports: HeardReport[]): Promise<Map<string, ReactionService.Watched>> => {
+  const cars = await carStatusModel.lockByTelematicsIds(tx.db, [...new Set(reports.map(({ telematicsId }) => telematicsId))])
   const rentedIds = cars.filter(isRented).map(({ id }) => id)
-  const rentals = rentedIds.length > 0 ? await rentalModel.listActiveOn(tx.db, rentedIds) : []
+  const rentals = rentedIds.length > 0 ? await rentalModel.listWatched(tx.db, rentedIds) : []
   const rentalOf = new Map(rentals.map((rental) => [rental.carId, rental]))
-  return new Map(cars.map((car) => [car.telematicsId, { car, rental: rentalOf.get(car.id) ?? null } as HeldCar]))
+  return new Map(cars.map((car) => [car.telematicsId, { car, rental: rentalOf.get(car.id) ?? null }]))
 }
 
-const storeBatch = async (tx: Tx, reports: HeardReport[]): Promise<HeldCar[]> => {
+const storeBatch = async (tx: Tx, reports: HeardReport[]): Promise<ReactionService.Watched[]> => {
   const fleet = await lockCars(tx, reports)
   const track: trackModel.TrackPoint[] = []
   const strays = new Set<string>()
@@ -42,7 +42,7 @@ const storeBatch = async (tx: Tx, reports: HeardReport[]): Promise<HeldCar[]> =>
       continue
     }
     const moved = takeReport(car, report, tx.zones) > 0
-    if (moved && rental?.startedAt) {
+    if (moved && rental && isTrip(rental.state)) {
       track.push({ rentalId: rental.id, ms: report.ms, lat: report.lat, lng: report.lng })
     } else if (moved && car.hold === null && !(rental && car.unlockSeen)) {
       strays.add(car.id)
@@ -55,7 +55,7 @@ const storeBatch = async (tx: Tx, reports: HeardReport[]): Promise<HeldCar[]> =>
     }
   }
 
-  await carModel.saveStatus(tx.db, [...fleet.values()].map(({ car }) => car))
+  await carStatusModel.save(tx.db, [...fleet.values()].map(({ car }) => car))
   if (track.length > 0) {
     await trackModel.insert(tx.db, track)
   }

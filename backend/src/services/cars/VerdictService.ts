@@ -79,11 +79,12 @@ const answer = async (tx: Tx, held: HeldCar, command: CommandRow, reply: CarRepl
 /** Works on a command under the locks of its rental and car, as it stands once they are held. */
 const withCommand = <Result>(
   ctx: Context,
-  { id, carId, rentalId }: CommandRow,
+  read: CommandRow,
   work: (tx: Tx, held: HeldCar, command: CommandRow) => Promise<Result>,
 ): Promise<Result> => inTransaction(ctx, async (tx) => {
-  const held = await holdCar(tx, carId, rentalId)
-  const result = await work(tx, held, await commandModel.get(tx.db, id))
+  const held = await holdCar(tx, read.carId, read.rentalId)
+  const isUnchanged = held.car.commandInFlight === read.id
+  const result = await work(tx, held, isUnchanged ? read : await commandModel.get(tx.db, read.id))
   await save(tx, held)
   return result
 })

@@ -1,6 +1,6 @@
 import { HOUR_MS, isClearlyAbroad, isInTravelZone, LIMITS, metresBetween, MINUTE_MS, type ZoneMap } from '@hvilina/rules'
 import type { Telemetry } from '@hvilina/types'
-import type { CarRow } from '../../models/fleet/tables'
+import type { TrackedCar } from '../../models/fleet/tables'
 
 /** What a car said of itself, in telemetry or in a reply, and when, in milliseconds since the epoch. */
 export type Report = Omit<Telemetry, 'at'> & { ms: number }
@@ -14,9 +14,9 @@ const CROSSING_REPORTS = 2
 
 const reachM = (ms: number): number => LIMITS.gpsNoiseM + LIMITS.fastestKmh * 1000 * ms / HOUR_MS
 
-const hasRolled = (car: CarRow, report: Report): boolean => (report.odometerKm ?? 0) > (car.odometerKm ?? Infinity)
+const hasRolled = (car: TrackedCar, report: Report): boolean => (report.odometerKm ?? 0) > (car.odometerKm ?? Infinity)
 
-const isBelievable = (car: CarRow, report: Report, stepM: number): boolean => {
+const isBelievable = (car: TrackedCar, report: Report, stepM: number): boolean => {
   const stoodStill = car.ignitionOff && report.ignitionOff && !hasRolled(car, report) && report.ms - car.reportedMs <= IN_TOUCH_MS
   if (stepM <= reachM(stoodStill ? 0 : report.ms - car.placedMs)) {
     return true
@@ -25,7 +25,7 @@ const isBelievable = (car: CarRow, report: Report, stepM: number): boolean => {
 }
 
 /** Returns how far the car is believed to have moved. */
-const takePosition = (car: CarRow, report: Report): number => {
+const takePosition = (car: TrackedCar, report: Report): number => {
   const { lat, lng, ms } = report
   const stepM = car.placedMs === 0 ? 0 : metresBetween(car, report)
   if (!isBelievable(car, report, stepM)) {
@@ -39,7 +39,7 @@ const takePosition = (car: CarRow, report: Report): number => {
   return movedM
 }
 
-const watchBorder = (car: CarRow, report: Report, zones: ZoneMap): void => {
+const watchBorder = (car: TrackedCar, report: Report, zones: ZoneMap): void => {
   const isAcross = car.abroad ? isInTravelZone(zones, report) : isClearlyAbroad(zones, report)
   car.crossingCount = isAcross ? car.crossingCount + 1 : 0
   if (car.crossingCount >= CROSSING_REPORTS && car.jump === null) {
@@ -48,14 +48,14 @@ const watchBorder = (car: CarRow, report: Report, zones: ZoneMap): void => {
   }
 }
 
-const watchOpenUnlock = (car: CarRow, report: Report, movedM: number): void => {
+const watchOpenUnlock = (car: TrackedCar, report: Report, movedM: number): void => {
   // An engine that the driver left running behind locked doors proves nothing.
   const wasRunning = car.state === 'in_trip' && !car.ignitionOff
   const cameAlive = !wasRunning && (!report.ignitionOff || movedM > 0 || hasRolled(car, report))
   car.unlockSeen ||= car.openUnlock !== null && (!report.locked || cameAlive)
 }
 
-const takeReadings = (car: CarRow, { ms, fuelPct, odometerKm, locked, doorsClosed, ignitionOff }: Report): void => {
+const takeReadings = (car: TrackedCar, { ms, fuelPct, odometerKm, locked, doorsClosed, ignitionOff }: Report): void => {
   Object.assign(car, { reportedMs: ms, silent: false, fuelPct, locked, doorsClosed, ignitionOff })
   car.odometerKm = odometerKm ?? car.odometerKm
   car.lowestFuelPct = Math.min(car.lowestFuelPct, fuelPct)
@@ -66,7 +66,7 @@ const takeReadings = (car: CarRow, { ms, fuelPct, odometerKm, locked, doorsClose
 }
 
 /** Brings a car's row up to date with its newest report. Returns how many metres the car moved. */
-export const takeReport = (car: CarRow, report: Report, zones: ZoneMap): number => {
+export const takeReport = (car: TrackedCar, report: Report, zones: ZoneMap): number => {
   const { lat, lng, fuelPct } = car
   const movedM = takePosition(car, report)
   watchBorder(car, report, zones)

@@ -3,6 +3,7 @@ import type { BookingRequest, Rental } from '@hvilina/types'
 import * as userModel from '../../models/accounts/userModel'
 import * as standingModel from '../../models/billing/standingModel'
 import * as carModel from '../../models/fleet/carModel'
+import * as carStatusModel from '../../models/fleet/carStatusModel'
 import * as catalogueModel from '../../models/fleet/catalogueModel'
 import type { CarRow } from '../../models/fleet/tables'
 import * as quoteModel from '../../models/rentals/quoteModel'
@@ -21,7 +22,8 @@ import { passMinutesFor } from './transitions'
 const requireNoCooldown = async (tx: Tx, userId: string, carId: string, now: Date): Promise<void> => {
   const windowMs = LIMITS.letGoWindowMin * MINUTE_MS
   const cooldownMs = LIMITS.letGoCooldownMin * MINUTE_MS
-  const times = (await rentalModel.listLetGoTimes(tx.db, userId, carId, new Date(now.getTime() - windowMs - cooldownMs))).map(Number)
+  const letGo = await rentalModel.listLetGo(tx.db, userId, carId, new Date(now.getTime() - windowMs - cooldownMs))
+  const times = letGo.map(({ endedAt }) => Number(endedAt))
   const [last = 0] = times
   if (now.getTime() < last + cooldownMs && times.filter((time) => time >= last - windowMs).length >= LIMITS.letGoCount) {
     throw new AppError('car_cooldown', { time: new Date(last + cooldownMs).toISOString() })
@@ -57,7 +59,7 @@ const reserve = async (tx: Tx, userId: string, car: CarRow, request: BookingRequ
     throw new AppError('no_pass')
   }
 
-  await carModel.saveStatus(tx.db, [{ ...car, state: 'booked', rentalCount: car.rentalCount + 1, updatedAt: now }])
+  await carStatusModel.save(tx.db, [{ ...car, state: 'booked', rentalCount: car.rentalCount + 1, updatedAt: now }])
   const events = (request.extInsurance ? ['booked', 'insured'] as const : ['booked'] as const).map((kind) => meterEvent(kind, now.getTime()))
   const booking = { state: 'booked', terms, events } as const
   const { carId, tariffId } = request

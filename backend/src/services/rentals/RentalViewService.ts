@@ -65,10 +65,8 @@ const toRental = (row: Row, payment: Payment | null, now: Date): Rental => ({
   serverTime: now.toISOString(),
 })
 
-const paymentsOf = async (ctx: Context, rows: Row[]): Promise<Map<string, Payment>> => {
-  const closedIds = rows.filter(({ state }) => !isActive(state)).map(({ id }) => id)
-  return closedIds.length > 0 ? SettlementService.paymentsOf(ctx, closedIds) : new Map()
-}
+const paymentsOf = (ctx: Context, rows: Row[]): Promise<Map<string, Payment>> =>
+  SettlementService.paymentsOf(ctx, rows.filter(({ state, costTotal }) => state === 'finished' || costTotal > 0).map(({ id }) => id))
 
 const show = async (ctx: Context, row: Row): Promise<Rental> =>
   toRental(row, (await paymentsOf(ctx, [row])).get(row.id) ?? null, ctx.clock.now())

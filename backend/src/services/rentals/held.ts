@@ -1,6 +1,7 @@
 import { allows, isActive, type RentalAction, stateAt } from '@hvilina/rules'
 import type { NoticeKind } from '@hvilina/types'
 import * as carModel from '../../models/fleet/carModel'
+import * as carStatusModel from '../../models/fleet/carStatusModel'
 import type { CarRow } from '../../models/fleet/tables'
 import * as alertModel from '../../models/rentals/alertModel'
 import * as rentalModel from '../../models/rentals/rentalModel'
@@ -54,7 +55,7 @@ export const requireAllowed = ({ rental }: HeldRental, action: RentalAction, now
 /** A rental that was closed while held is paid for here, so its price, receipt, charge and the car's release commit together. */
 export const save = async (tx: Tx, { rental, car }: HeldCar): Promise<void> => {
   reviewIfIdle(tx, car)
-  await carModel.saveStatus(tx.db, [car])
+  await carStatusModel.save(tx.db, [car])
   if (!rental) {
     return
   }
