@@ -12,6 +12,9 @@ import type { DevBackend } from './startBackend'
 const PASS_DAYS = 30
 const CARD_YEARS = 3
 
+// Counted on from a random start: thousands of random numbers would collide, and a fixed start would after a restart.
+let lastPhone = randomInt(1_000_000, 9_000_000)
+
 type Backend = Pick<DevBackend, 'ctx' | 'provider'>
 
 interface TestDriver {
@@ -39,7 +42,7 @@ export const givePass = ({ ctx }: Backend, userId: string, pass: { class: CarCla
 
 /** An approved, made-up driver with a session. */
 export const createTestDriver = async (backend: Backend, options: TestDriverOptions = {}): Promise<TestDriver> => {
-  const { card = 'ok', bonusBalance = 0, phone = `+37544${randomInt(1_000_000, 10_000_000)}`, fullName = 'Test Driver' } = options
+  const { card = 'ok', bonusBalance = 0, phone = `+37544${lastPhone += 1}`, fullName = 'Test Driver' } = options
   const { ctx } = backend
   const id = newId()
   const licence = `TD${phone.slice(-9)}`

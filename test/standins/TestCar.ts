@@ -7,13 +7,19 @@ export default class TestCar {
   delayMs = 0
   /** Every command that reached the car, oldest first. */
   received = []
+  /** Resolves once the car has done whatever it does about the last command. */
+  handled
   condition
 
   constructor(readonly id: string, position, private readonly backend, private readonly publish) {
     this.condition = { ...position, fuelPct: 80, odometerKm: 10_000, locked: true, doorsClosed: true, ignitionOff: true }
   }
 
-  async hear(command) {
+  hear(command) {
+    return this.handled = this.handle(command)
+  }
+
+  private async handle(command) {
     const { mode, delayMs } = this
     this.received.push(command)
     if (mode === 'silent' || Date.parse(command.expiresAt) < this.backend.clock.now().getTime()) {

@@ -45,6 +45,7 @@ export const book = async (world, { driver, car, ...booking } = {}) => {
       car.mode = mode
       const refusal = driver.refusal(rentalApi.command, input)
       const received = await until(() => car.received.find((heard) => heard.requestId === requestId))
+      await car.handled
       await world.db.updateTable('commands').set({ givesUpAt: new Date(0) }).where('requestId', '=', requestId).execute()
       await world.backend.catchUp()
       expect(await refusal).toBe('504 car_no_reply')

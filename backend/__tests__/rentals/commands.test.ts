@@ -80,6 +80,13 @@ describe('a trip', () => {
     expect((await ride.read()).state).toBe('driving')
   })
 
+  test('a Pause whose reply is lost is billed as parked', async () => {
+    const ride = await startTrip(world)
+    await ride.unanswered('lock', 'lost')
+    pass(5)
+    expect(await ride.end()).toMatchObject({ driveMin: 0, parkMin: 5 })
+  })
+
   test('a driver who is blocked mid-trip can still lock, unlock and end', async () => {
     const ride = await startTrip(world)
     await world.db.updateTable('users').set({ status: 'blocked' }).where('id', '=', ride.driver.id).execute()
@@ -204,12 +211,13 @@ describe('an unlock with no reply', () => {
 })
 
 describe('a late reply', () => {
-  test('to an unlock starts the trip when it arrives', async () => {
+  test('to an unlock starts the trip when it arrives, and overwrites no newer report', async () => {
     const ride = await inspected()
     const unlock = await ride.unanswered('unlock', 'mute')
     pass(2)
+    await ride.car.report({ locked: true, fuelPct: 55 })
     await ride.car.reply(unlock)
-    expect(await ride.read()).toMatchObject({ state: 'driving', costTotal: 0 })
+    expect(await ride.read()).toMatchObject({ state: 'driving', costTotal: 0, live: { fuelPct: 55 } })
   })
 
   test('changes nothing after a newer command was confirmed', async () => {
@@ -289,6 +297,7 @@ describe('the fair meter', () => {
   test('is not lost to GPS noise in between', async () => {
     const ride = await withUnansweredEnd()
     await ride.car.report(northOf(90))
+    await ride.unanswered('end')
     await ride.car.report()
     expect((await ride.end()).costTotal).toBe(600)
   })
@@ -308,6 +317,14 @@ describe('staff', () => {
     await asStaff((tx) => StaffRentalService.close(tx, ride.id, { at: new Date(startedAt + 25 * 60_000) }))
     expect(await ride.read()).toMatchObject({ state: 'finished', closedBy: 'staff', costTotal: 750, lockedAt: null })
     expect([await carState(world, ride.car), await noticeKinds(world, ride)]).toEqual(['service outside_zone', ['closed_by_staff']])
+  })
+
+  test('end a trip with a reported problem for free, however long they took', async () => {
+    const ride = await startTrip(world, { tariffId: 'economy-daily' })
+    await ride.driver.ok(rentalApi.reportProblem, { params: ride.params, body: { kind: 'wont_start' } })
+    pass(40)
+    await asStaff((tx) => StaffRentalService.close(tx, ride.id))
+    expect(await ride.read()).toMatchObject({ costTotal: 0, problem: { outcome: 'free' } })
   })
 
   test('waive the 50 m check, and cancel a booking for free', async () => {

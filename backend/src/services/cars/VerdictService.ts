@@ -7,7 +7,7 @@ import type { CommandRow } from '../../models/rentals/tables'
 import { type Context, inTransaction, type Tx } from '../context'
 import { close } from '../rentals/closing'
 import { hasActiveRental, type HeldCar, type HeldRental, holdCar, save } from '../rentals/held'
-import { hasRunSince, readingOf, standingEnd } from '../rentals/readings'
+import { hasClearlyLeft, hasRunSince, readingOf } from '../rentals/readings'
 import { park, recordOnce, resumeDriving, startTrip } from '../rentals/transitions'
 import { forgetOpenUnlock, isRented } from './carStates'
 import { takeReport } from './report'
@@ -27,10 +27,11 @@ const isOutdated = async (tx: Tx, held: HeldCar, command: CommandRow): Promise<b
 
 const updateCar = (tx: Tx, car: CarRow, command: CommandRow, reply: CarReply, obeyed: boolean): void => {
   const isUnlock = command.command === 'unlock'
-  const ms = Math.max(car.reportedMs, command.createdAt.getTime())
-  takeReport(car, { ...reply, ms, locked: obeyed ? !isUnlock : car.locked }, tx.zones)
-  // A late lock may have been carried out before the open unlock, and a refusal speaks for its own command only.
   const isTimely = command.status === 'sent'
+  const sentMs = command.createdAt.getTime()
+  const newest = isTimely || car.reportedMs <= sentMs ? reply : replyFromTelemetry(car, reply.requestId, reply.ok)
+  takeReport(car, { ms: Math.max(car.reportedMs, sentMs), locked: obeyed ? !isUnlock : car.locked, ...newest }, tx.zones)
+  // A late lock may have been carried out before the open unlock, and a refusal speaks for its own command only.
   if (obeyed ? isTimely || isUnlock : isTimely && car.openUnlock === command.id) {
     forgetOpenUnlock(car)
   }
@@ -64,7 +65,7 @@ const answer = async (tx: Tx, held: HeldCar, command: CommandRow, reply: CarRepl
     const obeyed = refusal === null
     updateCar(tx, held.car, command, reply, obeyed)
     refusal ??= command.command === 'end' ? zoneRefusal(tx.zones, held.car) : null
-    if (hasActiveRental(held) && !reply.ignitionOff) {
+    if (hasActiveRental(held) && !held.car.ignitionOff) {
       resumeDriving(tx, held)
     }
     if (hasActiveRental(held) && obeyed) {
@@ -131,7 +132,10 @@ export const giveUp = (ctx: Context, overdue: CommandRow): Promise<CommandRow> =
     if (command.command === 'unlock' && isBooking(rental.state)) {
       recordOnce(rental, 'unlock_asked', command.createdAt)
     }
-    if (command.command === 'end' && standingEnd(rental, car) === null) {
+    if (command.command === 'lock' && car.locked && car.doorsClosed && car.ignitionOff) {
+      park(held, command.createdAt)
+    }
+    if (command.command === 'end' && (!rental.unansweredEnd || hasClearlyLeft(car, rental.unansweredEnd))) {
       rental.unansweredEnd = { ...readingOf(car, command.createdAt), runCount: command.runCount, driverTold: false }
       await alertModel.raise(tx.db, { kind: 'end_unanswered', carId: car.id, rentalId: rental.id }, tx.clock.now())
     }

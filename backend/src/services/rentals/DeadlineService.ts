@@ -1,15 +1,9 @@
-import { DAY_MS, happened, stateAt } from '@hvilina/rules'
-import * as commandModel from '../../models/rentals/commandModel'
-import * as quoteModel from '../../models/rentals/quoteModel'
+import { happened, stateAt } from '@hvilina/rules'
 import * as rentalModel from '../../models/rentals/rentalModel'
-import * as trackModel from '../../models/rentals/trackModel'
 import { type Context, inTransaction, type Tx } from '../context'
 import { close } from './closing'
 import { deadlinesOf } from './deadlines'
 import { type HeldRental, holdRental, save, tellDriver } from './held'
-
-const TRACK_DAYS = 90
-const COMMAND_DAYS = 365
 
 /** Of the deadlines that have passed, only the last still matters. */
 const keep = async (tx: Tx, held: HeldRental): Promise<void> => {
@@ -48,11 +42,4 @@ export const keepDue = async (ctx: Context): Promise<void> => {
       }
     }).catch((error: unknown) => ctx.log.error('A deadline could not be kept', { rentalId: tried[round], error }))
   }
-}
-
-export const forgetOld = async ({ db, clock }: Context): Promise<void> => {
-  const daysAgo = (days: number): Date => new Date(clock.now().getTime() - days * DAY_MS)
-  await quoteModel.removeExpired(db, clock.now())
-  await trackModel.removeOlder(db, daysAgo(TRACK_DAYS))
-  await commandModel.removeOlder(db, daysAgo(COMMAND_DAYS))
 }

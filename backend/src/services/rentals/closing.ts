@@ -28,7 +28,8 @@ export const close = (tx: Tx, held: HeldRental, { at, by, free }: Closing): void
   if (wasTrip && rental.fixPin && !isAtPin(car, rental.fixPin)) {
     record(rental, 'off_pin', endedAt)
   }
-  rental.problem = standingProblem(rental, car, endedAt)
+  // A driver who needed staff to end the trip is not to blame for the wait.
+  rental.problem = standingProblem(rental, car, by === 'staff' ? undefined : endedAt)
   if (free || rental.problem?.outcome === 'free') {
     record(rental, 'made_free', now)
   }

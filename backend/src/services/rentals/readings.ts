@@ -33,8 +33,9 @@ export const standingEnd = ({ unansweredEnd: end }: Pick<RentalRow, 'unansweredE
 
 export const problemEndBy = ({ ms }: { ms: number }): Date => new Date(ms + LIMITS.problemEndMin * MINUTE_MS)
 
-/** A problem reported on a trip counts only if the driver then leaves the car, there and soon. */
-export const standingProblem = ({ problem, startReading }: RentalRow, car: Gauges, endedAt: Date): RentalRow['problem'] => {
-  const droveOn = problem && startReading && (endedAt > problemEndBy(problem) || !hasStayedWithin(LIMITS.problemM, car, startReading))
+/** A problem reported on a trip counts only if the driver then leaves the car, there and soon. With no `endedAt`, any time will do. */
+export const standingProblem = ({ problem, startReading }: RentalRow, car: Gauges, endedAt?: Date): RentalRow['problem'] => {
+  const isLate = problem && endedAt && endedAt > problemEndBy(problem)
+  const droveOn = problem && startReading && (isLate || !hasStayedWithin(LIMITS.problemM, car, startReading))
   return droveOn ? { ...problem, outcome: 'noted' } : problem
 }
