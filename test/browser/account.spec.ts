@@ -97,4 +97,10 @@ test('support finds a debtor, writes off the debt, gives a credit, blocks and un
   await button(page, 'Unblock').click()
   await confirm('Unblock')
   expect(await driver.call(accountApi.me)).toMatchObject({ status: 'approved', debt: 0, bonusBalance: 550 })
+
+  await button(page, 'Change number').click()
+  await page.getByRole('textbox', { name: 'New number' }).fill('8 044 765-43-21')
+  await expectAccessible(page)
+  await confirm('Change number')
+  await expect(page.getByText(/375\D+44\D+765\D43\D21/)).toBeVisible()
 })

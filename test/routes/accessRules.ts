@@ -49,7 +49,7 @@ export const ACCESS_RULES = [
   ...open(['support', 'admin'], `
     GET /office/applicants, GET /office/applicants/count, POST /office/applicants/:id/approval, POST /office/applicants/:id/rejection
     GET /office/drivers, GET /office/drivers/:id, GET /office/drivers/:id/bonuses, POST /office/drivers/:id/bonuses
-    POST /office/drivers/:id/write-off, POST /office/drivers/:id/block, POST /office/drivers/:id/unblock
+    POST /office/drivers/:id/write-off, POST /office/drivers/:id/block, POST /office/drivers/:id/unblock, POST /office/drivers/:id/phone
     GET /office/rentals, GET /office/rentals/:id, GET /office/rentals/:id/receipt, GET /office/cars/:id/custody
     POST /office/rentals/:id/commands, POST /office/rentals/:id/arrival, POST /office/rentals/:id/cancel
     POST /office/rentals/:id/end/preview, POST /office/rentals/:id/end, POST /office/rentals/:id/problem

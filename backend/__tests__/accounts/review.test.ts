@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { accountApi, applicantApi, driverApi, noticeApi, officePhotoApi, photoApi, rentalApi } from '@hvilina/types'
-import { approve, decisionOn, fillApplication, newApplicant, signIn, textedCode, uploadPhoto } from '@hvilina/test/support/applicants'
+import { approve, decisionOn, fillApplication, newApplicant, newPhone, signIn, textedCode, uploadPhoto } from '@hvilina/test/support/applicants'
 import { newOperator } from '@hvilina/test/support/operators'
 import { book, finishTrip, startTrip } from '@hvilina/test/support/rides'
 import { useWorld } from '@hvilina/test/support/world'
@@ -161,6 +161,47 @@ describe('a block', () => {
     const holder = await approve(support, await newApplicant(world))
     await support.ok(driverApi.block, because(await newApplicant(world, { licenceNumber: holder.application.licenceNumber })))
     expect(await holder.ok(accountApi.apply, { body: { ...holder.application, fullName: 'Alena Kot' } })).toMatchObject({ status: 'pending' })
+  })
+})
+
+describe('a change of number', () => {
+  const moveTo = ({ id }, phone) => ({ params: { id }, body: { phone, reason: 'Lost the SIM card' } })
+
+  test('gives the driver their account on the new number, ends its sessions and texts the old number', async () => {
+    const driver = await world.newDriver({ bonusBalance: 700 })
+    await driver.ok(accountApi.setPreferences, { body: { notifications: { sms: false } } })
+    const guest = await signIn(world)
+    await support.ok(driverApi.changePhone, moveTo(driver, `8 0${guest.phone.slice(4)}`))
+    await world.backend.settle()
+
+    expect(await driver.refusal(accountApi.me)).toBe('401 not_signed_in')
+    expect(await guest.refusal(accountApi.me)).toBe('401 not_signed_in')
+    expect(world.backend.sms.read(driver.phone)).toMatchObject([{ text: expect.stringContaining('moved your account to another number') }])
+    expect(await (await signIn(world, guest.phone)).ok(accountApi.me))
+      .toMatchObject({ id: driver.id, phone: guest.phone, status: 'approved', bonusBalance: 700, hasCard: true })
+    expect(await (await signIn(world, driver.phone)).ok(accountApi.me)).toMatchObject({ status: 'guest', hasCard: false })
+    expect((await support.deeds()).at(-1)).toMatchObject({ action: 'driver.change_phone', reason: 'Lost the SIM card' })
+  })
+
+  test('is refused for a number that is not free, and during a rental', async () => {
+    const driver = await world.newDriver()
+    const guestWithBonuses = await signIn(world)
+    await support.ok(driverApi.credit, { params: guestWithBonuses, body: { amount: 1, reason: 'A gift', requestId: randomUUID() } })
+    for (const holder of [await world.newDriver(), await newApplicant(world), guestWithBonuses]) {
+      expect(await support.refusal(driverApi.changePhone, moveTo(driver, holder.phone))).toBe('409 phone_taken')
+      expect(await holder.ok(accountApi.me)).toMatchObject({ phone: holder.phone })
+    }
+    expect(await support.refusal(driverApi.changePhone, moveTo(driver, driver.phone))).toBe('409 phone_unchanged')
+    expect(await support.refusal(driverApi.changePhone, moveTo(driver, '12345'))).toBe('400 bad_phone')
+    const { cancel } = await book(world, { driver })
+    expect(await support.refusal(driverApi.changePhone, moveTo(driver, newPhone()))).toBe('409 driver_renting')
+    expect(await cancel()).toMatchObject({ state: 'cancelled' })
+  })
+
+  test('goes to one of two accounts that are given the same number at once', async () => {
+    const [phone, drivers] = [newPhone(), [await world.newDriver(), await world.newDriver()]]
+    const answers = await Promise.all(drivers.map((driver) => support.refusal(driverApi.changePhone, moveTo(driver, phone))))
+    expect(answers.sort()).toEqual(['204 undefined', '409 phone_taken'])
   })
 })
 

@@ -79,6 +79,7 @@ CREATE TABLE notices (
   muted boolean NOT NULL DEFAULT false,
   read boolean NOT NULL DEFAULT false,
   sms_due_at timestamptz,
+  sms_to text,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notices (user_id, id);

@@ -41,4 +41,5 @@ export default [
   route(driverApi.writeOff, staff('drivers'), driverController.writeOff),
   route(driverApi.block, staff('drivers'), driverController.block),
   route(driverApi.unblock, staff('drivers'), driverController.unblock),
+  route(driverApi.changePhone, staff('drivers'), driverController.changePhone),
 ]

@@ -21,6 +21,7 @@ const LOOKS: Record<NoticeKind, { icon: IconName, tone: Tone }> = {
   blocked: STATUS_LOOKS.blocked,
   unblocked: { icon: 'lock-open-variant-outline', tone: 'success' },
   new_sign_in: { icon: 'cellphone-lock', tone: 'warning' },
+  phone_changed: { icon: 'cellphone-lock', tone: 'warning' },
   free_wait_ending: { icon: 'timer-sand', tone: 'warning' },
   auto_cancel_soon: { icon: 'timer-alert-outline', tone: 'warning' },
   booking_cancelled: { icon: 'timer-off-outline', tone: 'brand' },

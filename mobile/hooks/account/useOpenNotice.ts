@@ -15,6 +15,7 @@ const useOpenNotice = (): NoticeHandler => {
       case 'unblocked':
         return navigation.navigate('ApplicationStatus')
       case 'new_sign_in':
+      case 'phone_changed':
         return navigation.navigate('Sessions')
       case 'bonus_credited':
         return navigation.navigate('Bonuses')

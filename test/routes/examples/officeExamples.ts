@@ -5,6 +5,7 @@ import {
   applicantApi, baseMapApi, carImportApi, correctionApi, damageApi, driverApi, officeCarApi, officeDisputeApi, officePhotoApi,
   officeRentalApi, officeSessionApi, officeZoneApi, operatorApi, paymentsApi, pricingApi, searchApi, todayApi,
 } from '@hvilina/types'
+import { newPhone } from '../../support/applicants'
 import { drafts, inEachLanguage, reason } from '../scene'
 import { on } from './on'
 
@@ -33,6 +34,7 @@ const people = [
   [driverApi.bonuses, on('user')],
   [driverApi.credit, withRequestId('user', { amount: 500 })],
   [driverApi.writeOff, reasoned('debtor')],
+  [driverApi.changePhone, (scene) => reasoned('user', { phone: newPhone() })(scene)],
   [driverApi.block, reasoned('user')],
   [driverApi.unblock, async (scene) => {
     const input = await reasoned('user')(scene)

@@ -56,6 +56,11 @@ export const strings = localise({
     WRITE_OFF_TITLE: (amount: string) => `Write off ${amount}`,
     WRITE_OFF_INTRO: 'We stop charging the cards for this debt, and it no longer keeps the driver from booking. This can\'t be undone.',
     WRITTEN_OFF: 'Debt written off',
+    CHANGE_PHONE: 'Change number',
+    CHANGE_PHONE_TITLE: 'Change the phone number',
+    CHANGE_PHONE_INTRO: 'Whoever has the new number gets this account and its cards, so first make sure that this is the person in the documents. Every phone is signed out, and the old number gets an SMS.',
+    NEW_PHONE: 'New number',
+    PHONE_CHANGED: 'Number changed',
     block: {
       ACTION: 'Block',
       TITLE: 'Block the driver',
@@ -124,6 +129,11 @@ export const strings = localise({
     WRITE_OFF_TITLE: (amount) => `Простить долг ${amount}`,
     WRITE_OFF_INTRO: 'Мы перестанем списывать этот долг с карт, и он больше не помешает бронировать. Отменить это нельзя.',
     WRITTEN_OFF: 'Долг прощён',
+    CHANGE_PHONE: 'Сменить номер',
+    CHANGE_PHONE_TITLE: 'Сменить номер телефона',
+    CHANGE_PHONE_INTRO: 'Владелец нового номера получит этот аккаунт и его карты, поэтому сначала убедитесь, что это человек из документов. На всех телефонах будет выполнен выход, а на старый номер придёт SMS.',
+    NEW_PHONE: 'Новый номер',
+    PHONE_CHANGED: 'Номер изменён',
     block: {
       ACTION: 'Заблокировать',
       TITLE: 'Заблокировать водителя',

@@ -9,7 +9,7 @@ import TermChip from '@/components/layout/TermChip'
 import DriverDetails from '@/components/people/driver/DriverDetails'
 import DriverHistory from '@/components/people/driver/DriverHistory'
 import DriverStats from '@/components/people/driver/DriverStats'
-import { BlockButton } from '@/components/people/driver/driverActions'
+import { BlockButton, ChangePhoneButton } from '@/components/people/driver/driverActions'
 import StatusAlert from '@/components/people/driver/StatusAlert'
 import Wallet from '@/components/people/driver/Wallet'
 import useApi from '@/hooks/useApi'
@@ -21,10 +21,11 @@ const Driver = (): ReactNode => {
   const { data } = file
   return (
     <Page
+      key={id}
       title={data ? data.fullName ?? formatPhone(data.phone) : strings.DRIVER}
       back="/drivers"
       status={data && <TermChip term="userStatus" value={data.status} />}
-      actions={data && <BlockButton key={data.status} driver={data} />}
+      actions={data && <><ChangePhoneButton driver={data} /><BlockButton key={data.status} driver={data} /></>}
     >
       <Loaded query={file}>
         {(driver) => (

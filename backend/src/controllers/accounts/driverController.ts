@@ -3,6 +3,7 @@ import * as BonusService from '../../services/billing/BonusService'
 import * as BlockService from '../../services/people/BlockService'
 import * as DriverFileService from '../../services/people/DriverFileService'
 import * as GoodwillService from '../../services/people/GoodwillService'
+import * as PhoneChangeService from '../../services/people/PhoneChangeService'
 import type { Controller } from '../controller'
 
 export const list: Controller<typeof driverApi.list> = (ctx, { query }) => DriverFileService.list(ctx, query)
@@ -22,3 +23,6 @@ export const block: Controller<typeof driverApi.block, Operator> = (ctx, { calle
 
 export const unblock: Controller<typeof driverApi.unblock, Operator> = (ctx, { caller, params, body }) =>
   BlockService.unblock(ctx, caller, params.id, body.reason)
+
+export const changePhone: Controller<typeof driverApi.changePhone, Operator> = (ctx, { caller, params, body }) =>
+  PhoneChangeService.change(ctx, caller, params.id, body)

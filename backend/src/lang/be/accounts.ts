@@ -23,6 +23,9 @@ export const accounts: Translation<typeof english> = {
   'error.licence_blocked': 'Гэта пасведчанне заблакіраванага кіроўцы, ухваліць яго нельга.',
   'error.already_blocked': 'Гэты кіроўца ўжо заблакіраваны.',
   'error.not_blocked': 'Гэты кіроўца не заблакіраваны.',
+  'error.phone_unchanged': 'У акаўнта ўжо гэты нумар.',
+  'error.phone_taken': 'Гэты нумар заняты іншым акаўнтам. Калі гэта той самы чалавек, няхай спачатку выдаліць той акаўнт у профілі праграмы.',
+  'error.driver_renting': 'У кіроўцы ідзе арэнда. Спачатку завяршыце або скасуйце яе.',
   'sms.code': '%{code} — ваш код Hvilina. Не паведамляйце яго нікому, нават нам.',
   'sms.notice': 'Hvilina: %{title}. %{body}',
   'notice.approved.title': 'Заяўка ўхвалена',
@@ -35,4 +38,6 @@ export const accounts: Translation<typeof english> = {
   'notice.unblocked.body': 'Падтрымка зняла блакіроўку.',
   'notice.new_sign_in.title': 'Уваход з іншага тэлефона',
   'notice.new_sign_in.body': 'У %{time} нехта ўвайшоў у ваш акаўнт. Калі гэта не вы, выйдзіце на іншых тэлефонах у профілі і патэлефануйце ў падтрымку.',
+  'notice.phone_changed.title': 'Нумар тэлефона зменены',
+  'notice.phone_changed.body': 'Падтрымка перанесла ваш акаўнт на іншы нумар. Калі вы пра гэта не прасілі, патэлефануйце ў падтрымку.',
 }

@@ -20,6 +20,9 @@ export const accounts = {
   'error.licence_blocked': 'This licence belongs to a blocked driver, so it cannot be approved.',
   'error.already_blocked': 'This driver is already blocked.',
   'error.not_blocked': 'This driver is not blocked.',
+  'error.phone_unchanged': 'The account already has this number.',
+  'error.phone_taken': 'Another account has this number. If it is the same person\'s, they delete it in the app\'s Profile first.',
+  'error.driver_renting': 'This driver has a rental under way. End or cancel it first.',
   'sms.code': '%{code} is your Hvilina code. Tell it to nobody, not even to us.',
   'sms.notice': 'Hvilina: %{title}. %{body}',
   'notice.approved.title': 'You are approved',
@@ -32,4 +35,6 @@ export const accounts = {
   'notice.unblocked.body': 'Support has lifted the block.',
   'notice.new_sign_in.title': 'Sign-in on another phone',
   'notice.new_sign_in.body': 'Someone signed in to your account at %{time}. If it was not you, sign the other phones out in Profile and call support.',
+  'notice.phone_changed.title': 'Your phone number was changed',
+  'notice.phone_changed.body': 'Support moved your account to another number. If you did not ask for this, call support.',
 }

@@ -23,6 +23,9 @@ export const accounts: Translation<typeof english> = {
   'error.licence_blocked': 'Это удостоверение заблокированного водителя, одобрить его нельзя.',
   'error.already_blocked': 'Этот водитель уже заблокирован.',
   'error.not_blocked': 'Этот водитель не заблокирован.',
+  'error.phone_unchanged': 'У аккаунта уже этот номер.',
+  'error.phone_taken': 'Этот номер занят другим аккаунтом. Если это тот же человек, пусть сначала удалит тот аккаунт в профиле приложения.',
+  'error.driver_renting': 'У водителя идёт аренда. Сначала завершите или отмените её.',
   'sms.code': '%{code} — ваш код Hvilina. Не сообщайте его никому, даже нам.',
   'sms.notice': 'Hvilina: %{title}. %{body}',
   'notice.approved.title': 'Заявка одобрена',
@@ -35,4 +38,6 @@ export const accounts: Translation<typeof english> = {
   'notice.unblocked.body': 'Поддержка сняла блокировку.',
   'notice.new_sign_in.title': 'Вход с другого телефона',
   'notice.new_sign_in.body': 'В %{time} кто-то вошёл в ваш аккаунт. Если это не вы, выйдите на других телефонах в профиле и позвоните в поддержку.',
+  'notice.phone_changed.title': 'Номер телефона изменён',
+  'notice.phone_changed.body': 'Поддержка перенесла ваш аккаунт на другой номер. Если вы об этом не просили, позвоните в поддержку.',
 }

@@ -31,4 +31,6 @@ export const remove = (db: Db, id: string): Promise<unknown> => db.deleteFrom('s
 export const removeOthers = (db: Db, { id, sessionId }: Driver): Promise<unknown> =>
   db.deleteFrom('sessions').where('userId', '=', id).where('id', '<>', sessionId).execute()
 
+export const removeAllOf = (db: Db, userId: string): Promise<unknown> => db.deleteFrom('sessions').where('userId', '=', userId).execute()
+
 export const removeExpired = (db: Db, now: Date): Promise<unknown> => db.deleteFrom('sessions').where('expiresAt', '<=', now).execute()

@@ -46,6 +46,8 @@ interface NoticesTable {
   read: Generated<boolean>
   /** When to try to text it. Null once that is done or given up. */
   smsDueAt: Date | null
+  /** Null for the account's own number. */
+  smsTo: string | null
   createdAt: Date
 }
 

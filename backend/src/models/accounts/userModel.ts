@@ -17,6 +17,10 @@ export const lockOrInsert = (db: Db, user: Insertable<Tables['users']>): Promise
   .returningAll()
   .executeTakeFirstOrThrow()
 
+/** Locks a user and whoever has this phone number, in the order of their ids, as strongly as a change of number needs. */
+export const lockWithHolderOf = (db: Db, id: string, phone: string): Promise<UserRow[]> =>
+  db.selectFrom('users').selectAll().where((where) => where.or({ id, phone })).orderBy('id').forUpdate().execute()
+
 export const isApproved = async (db: Db, phone: string): Promise<boolean> =>
   Boolean(await db.selectFrom('users').select('id').where('phone', '=', phone).where('status', '=', 'approved').executeTakeFirst())
 

@@ -1,3 +1,4 @@
+import { parsePhone } from '@hvilina/format'
 import type { Preferences, User } from '@hvilina/types'
 import type { UserRow } from '../../models/accounts/tables'
 import * as userModel from '../../models/accounts/userModel'
@@ -5,6 +6,15 @@ import * as standingModel from '../../models/billing/standingModel'
 import * as rentalModel from '../../models/rentals/rentalModel'
 import AppError, { orNotFound } from '../../utils/AppError'
 import { type Context, inTransaction, type Tx } from '../context'
+
+/** A mobile number as accounts store it, however it was typed. */
+export const phoneOf = (ctx: Context, typed: string): string => {
+  const phone = parsePhone(typed, ctx.config.country.region)
+  if (!phone) {
+    throw new AppError('bad_phone')
+  }
+  return phone
+}
 
 export const toUser = async (ctx: Context, row: UserRow): Promise<User> => {
   const { debt, hasCard } = await standingModel.find(ctx.db, row.id)

@@ -18,6 +18,8 @@ interface NewNotice {
   blanks?: MessageValues
   rentalId?: string
   carId?: string
+  /** The number to text, where it is not the account's own. */
+  smsTo?: string
 }
 
 /** A notice commits with its cause. The caller holds the user's lock, which keeps the ids in the order of their commits. */

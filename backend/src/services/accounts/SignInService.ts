@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto'
-import { parsePhone } from '@hvilina/format'
 import { LIMITS } from '@hvilina/rules'
 import type { User } from '@hvilina/types'
 import { addMinutes } from 'date-fns/addMinutes'
@@ -24,14 +23,6 @@ const PER_PHONE_DAILY: RateLimit = { name: 'codes-per-phone-daily', count: 15, p
 const PER_ADDRESS: RateLimit = { name: 'codes-per-address', count: 100, perSeconds: 15 * 60, shared: true }
 const OVERALL: RateLimit = { name: 'codes-overall', count: 1000, perSeconds: 15 * 60, shared: true }
 
-const phoneOf = (ctx: Context, typed: string): string => {
-  const phone = parsePhone(typed, ctx.config.country.region)
-  if (!phone) {
-    throw new AppError('bad_phone')
-  }
-  return phone
-}
-
 /**
  * The narrowest limit comes first, so that a request which it refuses uses up nobody else's allowance.
  * Approved drivers are counted apart, so that a flood of made-up numbers cannot keep one from their trip.
@@ -47,7 +38,7 @@ const spendLimits = async ({ db, limiter }: Context, phone: string, address: str
 const hashCode = (ctx: Context, phone: string, code: string): string => ctx.vault.fingerprint(`${phone} ${code.replace(/\D/g, '')}`)
 
 export const requestCode = async (ctx: Context, voice: Voice, typedPhone: string, address: string): Promise<void> => {
-  const phone = phoneOf(ctx, typedPhone)
+  const phone = AccountService.phoneOf(ctx, typedPhone)
   await spendLimits(ctx, phone, address)
 
   const code = String(randomInt(10 ** LIMITS.signInCodeDigits)).padStart(LIMITS.signInCodeDigits, '0')
@@ -71,7 +62,7 @@ interface Attempt {
 }
 
 export const verifyCode = async (ctx: Context, { language }: Voice, attempt: Attempt): Promise<{ token: string, user: User }> => {
-  const phone = phoneOf(ctx, attempt.phone)
+  const phone = AccountService.phoneOf(ctx, attempt.phone)
   const now = ctx.clock.now()
   const stored = await signInCodeModel.spendTry(ctx.db, ctx.vault.fingerprint(phone), now)
   if (stored?.codeHash !== hashCode(ctx, phone, attempt.code)) {

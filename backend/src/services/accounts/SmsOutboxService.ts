@@ -13,7 +13,7 @@ const send = async (ctx: Context, text: noticeModel.DueText): Promise<void> => {
   const validMin = Math.ceil((DELIVERY[text.kind]?.smsValidMin ?? 0) - ageMin)
   if (validMin > 0) {
     const voice = ctx.voices[text.language]
-    await ctx.sms.send(text.phone, voice.say('sms.notice', toNotice(voice, text)), validMin)
+    await ctx.sms.send(text.smsTo ?? text.phone, voice.say('sms.notice', toNotice(voice, text)), validMin)
   }
   await noticeModel.closeText(ctx.db, text.id)
 }

@@ -18,6 +18,7 @@ export const DELIVERY: Partial<Record<NoticeKind, Delivery>> = {
   blocked: { smsValidMin: DAY_MIN, vital: true },
   unblocked: { smsValidMin: DAY_MIN },
   new_sign_in: { smsValidMin: DAY_MIN, vital: true },
+  phone_changed: { smsValidMin: DAY_MIN, vital: true },
   free_wait_ending: { topic: 'reminders', smsValidMin: 3 },
   auto_cancel_soon: { topic: 'reminders', smsValidMin: 3 },
   parked_long: { topic: 'reminders', smsValidMin: 60 },

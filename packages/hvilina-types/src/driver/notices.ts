@@ -8,6 +8,7 @@ const noticeKindSchema = z.enum([
   'blocked',
   'unblocked',
   'new_sign_in',
+  'phone_changed',
   'free_wait_ending',
   'auto_cancel_soon',
   'booking_cancelled',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import DialogButton from '@/components/forms/DialogButton'
 import MoneyInput from '@/components/forms/MoneyInput'
 import ReasonDialog from '@/components/forms/ReasonDialog'
+import TextInput from '@/components/forms/TextInput'
 import { useOffice } from '@/context/OfficeContext'
 import { strings } from '@/lang/people/drivers'
 import { call } from '@/services/apiClient'
@@ -26,6 +27,23 @@ export const BlockButton = ({ driver: { id, status } }: { driver: DriverFile }):
     />
   )
   return <DialogButton variant="outlined" color={action === 'block' ? 'error' : 'primary'} dialog={dialog}>{texts.ACTION}</DialogButton>
+}
+
+export const ChangePhoneButton = ({ driver: { id } }: { driver: DriverFile }): ReactNode => {
+  const dialog = (close: () => void): ReactNode => (
+    <ReasonDialog
+      title={strings.CHANGE_PHONE_TITLE}
+      intro={strings.CHANGE_PHONE_INTRO}
+      confirm={strings.CHANGE_PHONE}
+      done={strings.PHONE_CHANGED}
+      schema={driverApi.changePhone.body}
+      onSubmit={(body) => call(driverApi.changePhone, { params: { id }, body })}
+      onClose={close}
+    >
+      <TextInput name="phone" type="tel" label={strings.NEW_PHONE} autoComplete="off" autoFocus />
+    </ReasonDialog>
+  )
+  return <DialogButton variant="outlined" dialog={dialog}>{strings.CHANGE_PHONE}</DialogButton>
 }
 
 export const CreditButton = ({ driver: { id } }: { driver: DriverFile }): ReactNode => {

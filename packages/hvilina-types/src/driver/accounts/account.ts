@@ -3,7 +3,7 @@ import { idSchema, languageSchema, plainDateSchema, textSchema } from '../../com
 import type { Api } from '../../endpoint'
 import { notificationSettingsSchema, userSchema } from './user'
 
-const phoneInputSchema = z.object({ phone: textSchema(40).min(1) })
+export const phoneInputSchema = z.object({ phone: textSchema(40).min(1) })
 
 const personalDetailsSchema = z.object({
   fullName: textSchema(120),

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { byIdSchema, countSchema, idSchema, instantSchema, pageQuerySchema, pageSchema, textSchema } from '../../common'
-import { photoApi, userSchema, userStatusSchema } from '../../driver/accounts'
+import { phoneInputSchema, photoApi, userSchema, userStatusSchema } from '../../driver/accounts'
 import { bonusesSchema, cardSchema, passSchema } from '../../driver/billing'
 import type { Api } from '../../endpoint'
 import { listQuerySchema } from '../lists'
@@ -50,6 +50,9 @@ export type DriverFile = z.infer<typeof driverFileSchema>
 const goodwillSchema = reasonedSchema.extend({ amount: z.int().min(1).max(20_000), requestId: z.uuid() })
 export type Goodwill = z.infer<typeof goodwillSchema>
 
+const phoneChangeSchema = reasonedSchema.extend(phoneInputSchema.shape)
+export type PhoneChange = z.infer<typeof phoneChangeSchema>
+
 const action = { method: 'post', params: byIdSchema, body: reasonedSchema } as const
 
 export const driverApi = {
@@ -67,6 +70,7 @@ export const driverApi = {
   writeOff: { ...action, path: '/office/drivers/:id/write-off', summary: 'Write off all of a driver\'s debt' },
   block: { ...action, path: '/office/drivers/:id/block', summary: 'Block a driver, and cancel their booking free' },
   unblock: { ...action, path: '/office/drivers/:id/unblock', summary: 'Lift a block' },
+  changePhone: { ...action, path: '/office/drivers/:id/phone', summary: 'Move an account to another number', body: phoneChangeSchema },
 } as const satisfies Api
 
 export const officePhotoApi = {

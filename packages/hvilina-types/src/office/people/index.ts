@@ -8,4 +8,7 @@ export const PEOPLE_ERRORS = {
   licence_blocked: 409,
   already_blocked: 409,
   not_blocked: 409,
+  phone_unchanged: 409,
+  phone_taken: 409,
+  driver_renting: 409,
 } as const

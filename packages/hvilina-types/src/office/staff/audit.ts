@@ -8,7 +8,7 @@ import { periodSchema } from './shared'
 
 export const AUDIT_ACTIONS = [
   'applicant.approve', 'applicant.reject',
-  'driver.block', 'driver.unblock', 'driver.credit', 'driver.write_off',
+  'driver.block', 'driver.unblock', 'driver.credit', 'driver.write_off', 'driver.change_phone',
   'rental.unlock', 'rental.lock', 'rental.waive_arrival', 'rental.cancel', 'rental.end', 'rental.correct', 'rental.fine',
   'rental.accept_problem', 'rental.decline_problem', 'dispute.resolve',
   'car.add', 'car.edit', 'car.import', 'car.retire', 'car.hold', 'car.release', 'car.unlock', 'car.lock',
