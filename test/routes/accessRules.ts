@@ -44,7 +44,7 @@ export const ACCESS_RULES = [
     GET /office/me, POST /office/sign-out, GET /office/search, GET /office/first-run
     GET /office/today, GET /office/attention, GET /office/attention/count, POST /office/alerts/:id/closure
     GET /office/cars, GET /office/car-spots, GET /office/cars/:id, GET /office/cars/:id/damage
-    GET /office/damage/:id/photo, GET /office/photos/:id, GET /office/zone-export, GET /office/base-map
+    GET /office/photos/:id, GET /office/zone-export, GET /office/base-map
   `),
   ...open(['support', 'admin'], `
     GET /office/applicants, GET /office/applicants/count, POST /office/applicants/:id/approval, POST /office/applicants/:id/rejection

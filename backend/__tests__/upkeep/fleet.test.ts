@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { accountApi, damageApi, fleetApi, helpApi, officeCarApi, rentalApi } from '@hvilina/types'
+import { accountApi, damageApi, fleetApi, helpApi, officeCarApi, officePhotoApi, rentalApi } from '@hvilina/types'
 import { uploadPhoto } from '@hvilina/test/support/applicants'
 import { newOperator } from '@hvilina/test/support/operators'
 import { book, finishTrip, startTrip } from '@hvilina/test/support/rides'
@@ -99,7 +99,7 @@ describe('damage', () => {
     const next = await book(world, { car: first.car })
     const [params] = await register(first.car)
     expect(params).toMatchObject({ status: 'reported', source: 'inspection', driverNote: 'ugly dent', rental: { id: first.id } })
-    expect((await manager.call(damageApi.photo, { params })).type).toBe('image/jpeg')
+    expect((await manager.call(officePhotoApi.download, { params: { id: params.photoId } })).type).toBe('image/jpeg')
     expect(await notesFor(next)).toEqual([])
 
     await manager.ok(damageApi.accept, { params, body: { note: 'Dent in the left door' } })
@@ -107,7 +107,7 @@ describe('damage', () => {
     expect(await first.driver.refusal(helpApi.knownDamage, next)).toBe('404 not_found')
 
     await first.driver.ok(accountApi.remove)
-    expect(await register(first.car)).toMatchObject([{ driverNote: null, hasPhoto: false }])
+    expect(await register(first.car)).toMatchObject([{ driverNote: null, photoId: null }])
     expect(await notesFor(next)).toEqual(['Dent in the left door'])
 
     await manager.ok(damageApi.repair, { params, body: { reason } })

@@ -33,7 +33,6 @@ export default [
   route(carImportApi.run, staff('fleet'), carImportController.run),
 
   route(damageApi.list, staff('overview'), damageController.list),
-  route(damageApi.photo, staff('overview'), damageController.photo),
   route(damageApi.record, staff('fleet'), damageController.record),
   route(damageApi.accept, staff('fleet'), damageController.accept),
   route(damageApi.dismiss, staff('fleet'), damageController.dismiss),

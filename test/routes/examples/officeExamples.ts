@@ -74,7 +74,6 @@ const upkeep = [
   [carImportApi.preview, () => ({ file: carFile() })],
   [carImportApi.run, () => ({ file: carFile(), query: { reason } })],
   [damageApi.list, async ({ damage }) => ({ params: { id: (await damage()).carId } })],
-  [damageApi.photo, on('damage')],
   [damageApi.record, on('car', { note: 'A dent' })],
   [damageApi.accept, on('damage', { note: 'A dent' })],
   [damageApi.dismiss, reasoned('damage')],

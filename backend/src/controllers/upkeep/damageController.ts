@@ -19,8 +19,3 @@ export const dismiss: Controller<typeof damageApi.dismiss, Operator> = (ctx, { c
 
 export const repair: Controller<typeof damageApi.repair, Operator> = (ctx, { caller, params, body }) =>
   DamageService.decide(ctx, caller, params.id, 'repaired', body.reason)
-
-export const photo: Controller<typeof damageApi.photo> = async (ctx, { params }) => {
-  const jpeg = await DamageService.photoOf(ctx, params.id)
-  return (res) => res.type('jpeg').send(jpeg)
-}

@@ -41,9 +41,8 @@ export const decide = (ctx: Context, operator: Operator, id: string, status: Dec
   })
 
 export const listOfCar = async (ctx: Context, id: string): Promise<Damage[]> =>
-  (await damageModel.listOfCar(ctx.db, id)).map(({ carId, rentalId, rentalNumber, photoId, createdAt, changedAt, ...entry }) => ({
+  (await damageModel.listOfCar(ctx.db, id)).map(({ carId, rentalId, rentalNumber, createdAt, changedAt, ...entry }) => ({
     ...entry,
-    hasPhoto: photoId !== null,
     rental: rentalId && rentalNumber ? { id: rentalId, number: rentalNumber } : null,
     createdAt: createdAt.toISOString(),
     changedAt: changedAt.toISOString(),
@@ -54,6 +53,3 @@ export const listForDriver = async (ctx: Context, userId: string, rentalId: stri
   const register = await listOfCar(ctx, carId)
   return register.flatMap(({ id, status, note, createdAt }) => (status === 'known' && note ? { id, note, createdAt } : []))
 }
-
-export const photoOf = async (ctx: Context, id: string): Promise<Buffer> =>
-  ctx.photos.get(orNotFound((await damageModel.find(ctx.db, id))?.photoId))

@@ -1,4 +1,4 @@
-import { type Damage, damageApi } from '@hvilina/types'
+import { type Damage, damageApi, officePhotoApi } from '@hvilina/types'
 import { Box, Stack, Typography } from '@mui/material'
 import type { ReactNode } from 'react'
 import { DamageNoteDialog, DamageOutcomeButton } from '@/components/fleet/cars/damageDialogs'
@@ -21,13 +21,17 @@ const STATUS_TONES = { reported: 'warning', known: 'brand', repaired: 'success',
 
 const Entry = ({ carId, damage }: { carId: string, damage: Damage }): ReactNode => {
   const { can, format } = useOffice()
-  const { id, status, source, note, driverNote, hasPhoto, rental, createdAt, changedAt } = damage
+  const { id, status, source, note, driverNote, photoId, rental, createdAt, changedAt } = damage
   const past = status === 'repaired' || status === 'dismissed'
   const acceptance = (close: () => void): ReactNode => <DamageNoteDialog carId={carId} report={damage} onClose={close} />
   const origin = strings.SOURCES[source]
   return (
     <Stack component="li" direction="row" alignItems="center" gap={1.5} py={1.5} borderTop={`1px solid ${colours.line}`}>
-      {hasPhoto && <Box width={80} flexShrink={0}><PhotoThumb src={urlOf(damageApi.photo, { params: { id } })} alt={strings.PHOTO} /></Box>}
+      {photoId && (
+        <Box width={80} flexShrink={0}>
+          <PhotoThumb src={urlOf(officePhotoApi.download, { params: { id: photoId } })} alt={strings.PHOTO} />
+        </Box>
+      )}
       <Box flex={1} minWidth={0} sx={{ overflowWrap: 'anywhere' }}>
         <Typography fontSize="0.875rem" fontWeight={700} color={past ? 'textSecondary' : 'textPrimary'} mb={0.5}>
           {note ?? (driverNote ? <q>{driverNote}</q> : strings.NO_WORDS)}

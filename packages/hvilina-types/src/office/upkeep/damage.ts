@@ -18,7 +18,7 @@ const damageSchema = z.object({
   note: z.string().nullable(),
   /** The words of the driver who reported it, which only staff read. */
   driverNote: z.string().nullable(),
-  hasPhoto: z.boolean(),
+  photoId: idSchema.nullable(),
   rental: z.object({ id: idSchema, number: countSchema }).nullable(),
   createdAt: instantSchema,
   changedAt: instantSchema,
@@ -36,5 +36,4 @@ export const damageApi = {
   accept: { ...action, path: '/office/damage/:id/acceptance', summary: 'Make a driver\'s report known damage', body: damageNoteSchema },
   dismiss: { ...action, path: '/office/damage/:id/dismissal', summary: 'Dismiss a report, or a wrong entry', body: reasonedSchema },
   repair: { ...action, path: '/office/damage/:id/repair', summary: 'Mark known damage as repaired', body: reasonedSchema },
-  photo: { method: 'get', path: '/office/damage/:id/photo', summary: 'The photo of a report', params: byIdSchema, download: 'image/jpeg' },
 } as const satisfies Api
