@@ -5,6 +5,8 @@ import type { Logger } from '../utils/logger'
 const TIMEOUT_MS = 10_000
 // Kannel's default alphabet has no Cyrillic.
 const UCS2 = 2
+// The address carries the password and the sign-in code, so it must reach nobody but Kannel, whatever HTTP_PROXY says.
+const DIRECT = { maxRedirects: 0, proxy: false } as const
 
 interface KannelSettings {
   /** The whole address of `sendsms`, as in `http://localhost:13013/cgi-bin/sendsms`. */
@@ -18,7 +20,7 @@ interface KannelSettings {
 const kannelSmsGateway = ({ url, ...account }: KannelSettings, log: Logger): SmsGateway => ({
   send: async (to, text, validity) => {
     const params = { ...account, to, text, validity, coding: UCS2, charset: 'UTF-8' }
-    const { data: verdict } = await axios.get<string>(url, { params, responseType: 'text', timeout: TIMEOUT_MS, maxRedirects: 0 })
+    const { data: verdict } = await axios.get<string>(url, { ...DIRECT, params, responseType: 'text', timeout: TIMEOUT_MS })
     if (verdict.startsWith('3:')) {
       // Sending it again would deliver it twice.
       log.warn('Kannel has no link to the carrier, and holds an SMS until it has')
