@@ -1,6 +1,6 @@
 import type { ApplicantQuery, DriverQuery, DriverRow, Page } from '@hvilina/types'
 import { type NotNull, sql } from 'kysely'
-import { debtOf } from '../billing/standingModel'
+import { debtOf, IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
 import { listPage } from '../lists'
 import { matchesDriver } from '../staff/driverSearch'
@@ -19,7 +19,7 @@ export const countApplicants = (db: Db): Promise<{ count: number }> =>
 
 export const list = async (db: Db, query: DriverQuery, region: string): Promise<Page<Omit<DriverRow, 'createdAt'> & { createdAt: Date }>> => {
   const { search, status, debt } = query
-  const debtors = db.selectFrom('charges').select('userId').where('status', 'in', ['failed', 'debt'])
+  const debtors = db.selectFrom('charges').select('userId').where(IN_DEBT)
   const drivers = db
     // In the order of names the matches stand together, and may come last, so there they are gathered first.
     .with(

@@ -5,12 +5,11 @@ import {
 } from '@hvilina/types'
 import { type RawBuilder, sql, type SqlBool } from 'kysely'
 import receiptNumber from '../../utils/receiptNumber'
+import { IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
 import { fillPage, listPage, withinPeriod } from '../lists'
 import { namesDriver } from '../staff/driverSearch'
 import { renterIn } from './renters'
-
-const IN_DEBT = sql<SqlBool>`charges.status IN ('failed', 'debt')`
 
 /** Whole days since a debt was billed: more than the first figure, and at most the second. */
 const AGE_SPANS: Record<DebtAge, [number | null, number | null]> = {

@@ -1,14 +1,12 @@
 import type { Custody } from '@hvilina/types'
-import { type SelectQueryBuilder, sql } from 'kysely'
+import type { SelectQueryBuilder } from 'kysely'
 import type { Db, Tables } from '../database'
+import { renterIn } from '../support/renters'
 
 export type CustodyRow = Omit<Custody, 'from' | 'until'> & { startedAt: Date, releasedAt: Date | null }
 
 const tripsOf = (db: Db, carId: string): SelectQueryBuilder<Tables, 'rentals', CustodyRow> => db.selectFrom('rentals')
-  .select(['id as rentalId', 'number', 'startedAt', 'releasedAt'])
-  .select(sql<Custody['driver']>`(
-    SELECT json_build_object('id', id, 'fullName', full_name, 'phone', phone) FROM users WHERE users.id = rentals.user_id
-  )`.as('driver'))
+  .select(['id as rentalId', 'number', 'startedAt', 'releasedAt', renterIn('rentals.userId')])
   .where('carId', '=', carId)
   .limit(1)
   .$narrowType<{ startedAt: Date }>()

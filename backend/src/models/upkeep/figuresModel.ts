@@ -1,5 +1,6 @@
 import type { Today } from '@hvilina/types'
 import { sql } from 'kysely'
+import { IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
 
 /** Both ends included. */
@@ -44,5 +45,5 @@ export const fleetUse = (db: Db): Promise<Today['fleet']> => db.selectFrom('cars
 
 export const openDebt = (db: Db): Promise<Today['debt']> => db.selectFrom('charges')
   .select([sql<number>`coalesce(sum(owed), 0)`.as('amount'), sql<number>`count(DISTINCT user_id)`.as('drivers')])
-  .where('status', 'in', ['failed', 'debt'])
+  .where(IN_DEBT)
   .executeTakeFirstOrThrow()

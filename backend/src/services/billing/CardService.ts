@@ -2,10 +2,10 @@ import type { Card } from '@hvilina/types'
 import * as userModel from '../../models/accounts/userModel'
 import * as cardModel from '../../models/billing/cardModel'
 import type { RateLimit } from '../../models/rateLimits'
-import * as rentalModel from '../../models/rentals/rentalModel'
 import type { FormRequest } from '../../ports'
 import AppError, { orNotFound } from '../../utils/AppError'
 import newId from '../../utils/newId'
+import * as AccountService from '../accounts/AccountService'
 import { type Context, inTransaction, type Tx } from '../context'
 import * as ChargeService from './ChargeService'
 import * as DebtService from './DebtService'
@@ -61,9 +61,7 @@ export const forgetTokens = async (tx: Tx, which: { userId: string, id?: string 
 export const remove = (ctx: Context, userId: string, id: string): Promise<Card[]> => inTransaction(ctx, async (tx) => {
   const cards = await lockCards(tx, userId)
   const { isDefault } = orNotFound(cards.find((card) => card.id === id))
-  if (await rentalModel.findActiveId(tx.db, userId)) {
-    throw new AppError('rental_active')
-  }
+  await AccountService.refuseDuringRental(tx, userId)
   await DebtService.refuseWhileInDebt(tx, userId)
   await ChargeService.refuseWhilePending(tx, { cardId: id })
 

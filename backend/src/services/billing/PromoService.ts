@@ -1,4 +1,5 @@
 import { plateKey } from '@hvilina/format'
+import type { Promo } from '@hvilina/types'
 import * as userModel from '../../models/accounts/userModel'
 import * as promoModel from '../../models/billing/promoModel'
 import type { PromoRow } from '../../models/billing/tables'
@@ -9,13 +10,14 @@ import * as BonusService from './BonusService'
 
 const GUESSES: RateLimit = { name: 'promo', count: 20, perSeconds: 3600 }
 
-const refuseUnlessOn = ({ startsAt, endsAt, maxUses, useCount }: PromoRow, now: Date): void => {
-  if (now < startsAt) {
-    throw new AppError('promo_early')
+export const statusOf = ({ startsAt, endsAt, maxUses, useCount }: PromoRow, now: Date): Promo['status'] => {
+  if (endsAt && endsAt <= now) {
+    return 'ended'
   }
-  if ((endsAt && now >= endsAt) || useCount >= (maxUses ?? Infinity)) {
-    throw new AppError('promo_over')
+  if (useCount >= (maxUses ?? Infinity)) {
+    return 'used_up'
   }
+  return startsAt > now ? 'scheduled' : 'running'
 }
 
 /** Credits a promo code, and resolves to its amount. Only an approval ties an account to a person, so it must come first. */
@@ -34,7 +36,10 @@ export const redeem = async (ctx: Context, userId: string, typed: string): Promi
     if (!await promoModel.addUse(tx.db, { personId: user.personId, promoId: promo.id })) {
       throw new AppError('promo_used')
     }
-    refuseUnlessOn(promo, tx.clock.now())
+    const status = statusOf(promo, tx.clock.now())
+    if (status !== 'running') {
+      throw new AppError(status === 'scheduled' ? 'promo_early' : 'promo_over')
+    }
     await BonusService.credit(tx, { userId, amount: promo.amount, reason: 'promo', source: `${promo.id}:${promo.useCount + 1}` })
     return promo.amount
   })

@@ -11,7 +11,7 @@ export interface Deed {
 
 /** Puts an action on record, in the transaction that does it. */
 export const record = async (tx: Tx, operator: Pick<Operator, 'id'>, { action, subject, reason, details = {} }: Deed): Promise<void> => {
-  await auditModel.insert(tx.db, { at: tx.clock.now(), operatorId: operator?.id, action, reason, details }, subject)
+  await auditModel.insert(tx.db, { at: tx.clock.now(), operatorId: operator.id, action, reason, details }, subject)
 }
 
 const toEntry = ({ at, operatorId, userId, subjectKind: kind, subjectId: id, label, ...entry }: auditModel.ListedEntry): AuditEntry =>

@@ -3,14 +3,8 @@ import type { AuditDetails, Operator, PlaceEdit, Tariff, TariffEdit } from '@hvi
 import * as pricingModel from '../../models/staff/pricingModel'
 import AppError, { orNotFound } from '../../utils/AppError'
 import newId from '../../utils/newId'
-import { type Context, inTransaction, type Tx } from '../context'
-import * as AuditService from './AuditService'
-
-/** Makes a change to the public lists, on record, and serves them anew. */
-const publish = async (ctx: Context, operator: Operator, change: (tx: Tx) => Promise<AuditService.Deed>): Promise<void> => {
-  await inTransaction(ctx, async (tx) => AuditService.record(tx, operator, await change(tx)))
-  ctx.memo.clear()
-}
+import type { Context } from '../context'
+import publish from './publish'
 
 const naming = (tariff: Tariff): AuditDetails => ({ carClass: tariff.class, tariffKind: tariff.kind })
 

@@ -5,22 +5,13 @@ import { violates } from '../../models/database'
 import * as promoCodeModel from '../../models/staff/promoCodeModel'
 import AppError, { orNotFound } from '../../utils/AppError'
 import newId from '../../utils/newId'
+import * as PromoService from '../billing/PromoService'
 import { type Context, inTransaction } from '../context'
 import * as AuditService from './AuditService'
 
-const statusOf = ({ startsAt, endsAt, maxUses, useCount }: PromoRow, now: Date): Promo['status'] => {
-  if (endsAt && endsAt <= now) {
-    return 'ended'
-  }
-  if (useCount >= (maxUses ?? Infinity)) {
-    return 'used_up'
-  }
-  return startsAt > now ? 'scheduled' : 'running'
-}
-
 const toPromo = (row: PromoRow, now: Date): Promo => {
   const { codeKey, createdAt, startsAt, endsAt, ...promo } = row
-  return { ...promo, startsAt: startsAt.toISOString(), endsAt: endsAt?.toISOString() ?? null, status: statusOf(row, now) }
+  return { ...promo, startsAt: startsAt.toISOString(), endsAt: endsAt?.toISOString() ?? null, status: PromoService.statusOf(row, now) }
 }
 
 export const list = async ({ db, clock }: Context, query: promoCodeModel.PromoQuery): Promise<Page<Promo>> => {

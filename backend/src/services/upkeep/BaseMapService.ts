@@ -4,16 +4,14 @@ import type { Db } from '../../models/database'
 import * as baseMapModel from '../../models/upkeep/baseMapModel'
 import { orNotFound } from '../../utils/AppError'
 import { type PackedJson, packJson } from '../../utils/packedJson'
-import { type Context, inTransaction } from '../context'
-import * as AuditService from '../staff/AuditService'
+import type { Context } from '../context'
+import publish from '../staff/publish'
 
-const changeMap = async (ctx: Context, operator: Operator, reason: string, change: (db: Db) => Promise<unknown>): Promise<void> => {
-  await inTransaction(ctx, async (tx) => {
-    await change(tx.db)
-    await AuditService.record(tx, operator, { action: 'map.edit', reason })
+const changeMap = (ctx: Context, operator: Operator, reason: string, change: (db: Db) => Promise<unknown>): Promise<void> =>
+  publish(ctx, operator, async ({ db }) => {
+    await change(db)
+    return { action: 'map.edit', reason }
   })
-  ctx.memo.clear()
-}
 
 export const read = (ctx: Context): Promise<PackedJson> =>
   ctx.memo.get('base map', MINUTE_MS, async () => packJson(await baseMapModel.read(ctx.db)))

@@ -4,24 +4,22 @@ import * as catalogueModel from '../../models/fleet/catalogueModel'
 import * as zoneModel from '../../models/upkeep/zoneModel'
 import AppError, { orNotFound } from '../../utils/AppError'
 import newId from '../../utils/newId'
-import { type Context, inTransaction, type Tx } from '../context'
-import * as AuditService from '../staff/AuditService'
+import type { Context } from '../context'
+import publish from '../staff/publish'
 import { checkPlace } from './geo/checkPlace'
 import { checkCornerCount, soundZone } from './geo/soundZone'
 import { writeZoneFile } from './geo/zoneFile'
 
 /** No change may leave running trips with nowhere to end. */
-const changeZones = async (ctx: Context, operator: Operator, change: (tx: Tx) => Promise<AuditService.Deed>): Promise<void> => {
-  await inTransaction(ctx, async (tx) => {
-    await zoneModel.lockAll(tx.db)
-    const tripsCouldEnd = await zoneModel.hasKind(tx.db, 'start_finish')
-    await AuditService.record(tx, operator, await change(tx))
-    if (tripsCouldEnd && !await zoneModel.hasKind(tx.db, 'start_finish')) {
-      throw new AppError('last_finish_zone')
-    }
-  })
-  ctx.memo.clear()
-}
+const changeZones: typeof publish = (ctx, operator, change) => publish(ctx, operator, async (tx) => {
+  await zoneModel.lockAll(tx.db)
+  const tripsCouldEnd = await zoneModel.hasKind(tx.db, 'start_finish')
+  const deed = await change(tx)
+  if (tripsCouldEnd && !await zoneModel.hasKind(tx.db, 'start_finish')) {
+    throw new AppError('last_finish_zone')
+  }
+  return deed
+})
 
 /** Adds a zone, or with an `id` changes one. */
 export const save = async (ctx: Context, operator: Operator, draft: ZoneDraft, reason: string, id?: string): Promise<Zone> => {
