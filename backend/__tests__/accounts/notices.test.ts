@@ -119,3 +119,14 @@ test('a notice is kept for 90 days', async () => {
   await world.advance({ days: 2 })
   expect(kindsOf(await driver.ok(noticeApi.poll))).toEqual(['unblocked'])
 })
+
+test('a text goes straight to Kannel, even where the environment names a proxy', async () => {
+  const proxy = createServer((_req, res) => res.writeHead(502, { Connection: 'close' }).end())
+  const { env } = process
+  process.env = { HTTP_PROXY: `http://127.0.0.1:${await listen(proxy, '127.0.0.1', 0)}` }
+  const sending = world.ctx.sms.send('+375291234567', 'A text', 5).finally(() => {
+    process.env = env
+    proxy.close()
+  })
+  await expect(sending).resolves.toBeUndefined()
+})
