@@ -122,6 +122,8 @@ test('a reported car is found on Today, opened, its damage recorded, and returne
   await expect(damage).toContainText('<b>Mirror</b> cracked')
   await expectAccessible(page)
   await press(damage, 'Accept')
+  await expect(page.getByRole('dialog')).toContainText('<b>Mirror</b> cracked')
+  await expect(page.getByLabel('What and where')).toHaveValue('')
   await page.getByLabel('What and where').fill('Crack in the left mirror')
   await press(page, 'Save')
   for (const action of ['Lock', 'Close alert', 'Return to drivers']) {
