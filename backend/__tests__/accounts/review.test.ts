@@ -223,6 +223,6 @@ describe('support', () => {
     const input = { params: { id }, body: { amount: 500, reason: 'A dirty car', requestId: randomUUID() } }
     await Promise.all([support.ok(driverApi.credit, input), support.ok(driverApi.credit, input)])
     expect(await support.ok(driverApi.bonuses, { params: { id } })).toMatchObject({ balance: 500, items: [{ reason: 'goodwill' }] })
-    expect((await support.deeds()).filter(({ action }) => action === 'driver.credit')).toHaveLength(1)
+    expect((await support.deeds()).filter(({ subjectId }) => subjectId === id)).toMatchObject([{ action: 'driver.credit' }])
   })
 })
