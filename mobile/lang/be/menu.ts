@@ -3,11 +3,11 @@ import type { Translation } from '../translation'
 
 const menu: Translation<typeof en> = {
   title: 'Меню',
-  pitch: 'Машына на хвіліны',
+  pitch: 'Пахвілінная арэнда машын',
   pitchText: 'Паліва, паркоўка і страхоўка ўключаны. Без закладу.',
   profile: 'Профіль',
   register: 'Скончыць рэгістрацыю',
-  registerText: 'Дадайце пасведчанне, каб пачаць ездзіць.',
+  registerText: 'Дадайце правы, каб пачаць ездзіць.',
   application: 'Статус заяўкі',
   history: 'Гісторыя',
   cards: 'Банкаўскія карткі',

@@ -17,7 +17,7 @@ const map: Translation<typeof en> = {
   perMinute: 'в минуту',
   locate: 'Показать, где я',
   bonuses: 'Бонусы: %{balance}',
-  noLocation: 'У Hvilina нет доступа к геопозиции. Он нужен, чтобы найти ближайшую машину и открыть её.',
+  noLocation: 'У Hvilina нет доступа к точной геопозиции. Он нужен, чтобы найти ближайшую машину и открыть её.',
   fuel: { chip: 'Топливо', chosen: 'Бак от %{pct}%', title: 'Топливо в баке', any: 'Любой уровень', atLeast: 'Не меньше %{pct}%' },
   radar: {
     title: 'Радар',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation'
 
 const menu: Translation<typeof en> = {
   title: 'Меню',
-  pitch: 'Машина на минуты',
+  pitch: 'Поминутная аренда машин',
   pitchText: 'Топливо, парковка и страховка включены. Без залога.',
   profile: 'Профиль',
   register: 'Завершить регистрацию',

@@ -38,7 +38,7 @@ export const billing: Translation<typeof english> = {
   'receipt.bookedAt': 'Бронь',
   'receipt.startedAt': 'Пачатак',
   'receipt.endedAt': 'Заканчэнне',
-  'receipt.lockedAt': 'Машына пацвердзіла зачыненне',
+  'receipt.lockedAt': 'Машына пацвердзіла замыканне',
   'receipt.distance': 'Прабег',
   'receipt.line.day': 'Тарыф «Суткі»',
   'receipt.line.fix': 'Цана Fix',
