@@ -1,3 +1,4 @@
+import { runInThisContext } from 'node:vm'
 import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { CameraView } from 'expo-camera'
@@ -9,7 +10,7 @@ import * as Notifications from 'expo-notifications'
 import * as Sharing from 'expo-sharing'
 import { createRef } from 'react'
 import { Platform } from 'react-native'
-import MapView, { Polygon } from 'react-native-maps'
+import MapView, { MapMarker, Polygon } from 'react-native-maps'
 import { PaperProvider } from 'react-native-paper'
 import deviceAdapters from '@/device'
 import { cornersOf, viewportOf } from '@/device/map/geometry'
@@ -38,10 +39,20 @@ describe('the date picker', () => {
     return { date: onPick.mock.calls[0][0], earliest: new Date((wheel?.props ?? NativeDatePicker.open.mock.calls[0][0]).minimumDate) }
   }
 
-  test.each(['00:00', '23:59'])('gives the day that the phone showed at %s, in a time zone far from UTC', async (time) => {
-    expect(new Date().getTimezoneOffset()).toBe(-14 * 60)
-    expect((await pick(new Date(`2008-01-09T${time}`))).date).toBe('2008-01-09')
-  })
+  // Jest hands tests a copy of the environment, and only the real one moves the time zone.
+  const environment = runInThisContext('process.env')
+  afterEach(() => Object.assign(environment, { TZ: process.env.TZ }))
+
+  test.each([['Europe/Minsk', 2], ['America/Los_Angeles', -8], ['Pacific/Kiritimati', 14]])(
+    'gives the day that a phone in %s showed, from its first minute to its last',
+    async (TZ, hoursAhead) => {
+      Object.assign(environment, { TZ })
+      for (const instant of [new Date('2008-01-09T00:00'), new Date('2008-01-09T23:59')]) {
+        expect(instant.getTimezoneOffset()).toBe(-hoursAhead * 60)
+        expect((await pick(instant)).date).toBe('2008-01-09')
+      }
+    },
+  )
 
   test('reaches a birth in 1955', async () => {
     const { date, earliest } = await pick(new Date('1955-06-01T23:59'))
@@ -98,6 +109,16 @@ describe('the position', () => {
     expect(await locate(position)).toEqual({ lat: 53.9, lng: 27.56 })
   })
 
+  test.each([
+    [{ ios: { accuracy: 'full' } }, true],
+    [{ ios: { accuracy: 'reduced' } }, false],
+    [{ android: { accuracy: 'fine' } }, true],
+    [{ android: { accuracy: 'coarse' } }, false],
+  ])('granted as %j is good for the check at the car: %s', async (details, allowed) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, ...details })
+    expect(await position.hasPermission()).toBe(allowed)
+  })
+
   test('gives up on a call that never returns', async () => {
     jest.useFakeTimers()
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}))
@@ -140,12 +161,25 @@ describe('the map', () => {
     expect(onPress.mock.calls).toEqual([[centre]])
   })
 
+  test('keeps the picture of a cluster only once its number is laid out', () => {
+    showMap({ markers: [{ kind: 'cluster', id: 'cluster', label: '12 cars', count: 12, ...centre }] })
+    expect(screen.UNSAFE_getByType(MapMarker).props.tracksViewChanges).toBe(true)
+    fireEvent(screen.getByText('12'), 'layout')
+    expect(screen.UNSAFE_getByType(MapMarker).props.tracksViewChanges).toBe(false)
+  })
+
   test('shows a single point at the zoom that was asked for', () => {
     const lngs = cornersOf({ points: [centre], zoom: 14 }, 390).map(({ longitude }) => longitude)
     const longitudeDelta = Math.max(...lngs) - Math.min(...lngs)
     expect(longitudeDelta).toBeCloseTo(0.0335, 4)
     expect(viewportOf({ latitude: 53.9, longitude: 27.56, latitudeDelta: 0.04, longitudeDelta }, 390).zoom).toBeCloseTo(14)
   })
+})
+
+test('banners are asked for once a launch, and what the user then changes in the settings is seen', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false })
+  expect([await notifications.requestPermission(), await notifications.requestPermission()]).toEqual([false, true])
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1)
 })
 
 test('a tap on a banner gives its notice back, also when it launched the app', async () => {

@@ -30,7 +30,7 @@ const poll = () => act(() => queryClient.refetchQueries(carsQuery))
 /** The whole app on the phone's own adapters. The position is allowed and never comes. */
 const launch = async (adapters = {}) => {
   render(<App adapters={{ ...deviceAdapters, apiUrl: server.url, ...adapters }} />)
-  fireEvent(await screen.findByRole('button', { name: 'Menu', hidden: true }), 'layout', { nativeEvent: { layout: { height: 844 } } })
+  fireEvent(await screen.findByLabelText('Menu', { hidden: true }), 'layout', { nativeEvent: { layout: { height: 844 } } })
 }
 
 const showWholeCity = async () => {
@@ -117,6 +117,8 @@ test('a build with no Maps key lists the cars', async () => {
   await launch({ MapView: undefined })
   expect((await screen.findAllByRole('button', { name: /Volkswagen Polo/ })).length).toBeGreaterThan(5)
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull()
+  // The list's own timer would fire while the automatic clean-up waits.
+  screen.unmount()
 })
 
 test('a secure store that throws after a restore from backup leads to Sign in, and is emptied for the new token', async () => {

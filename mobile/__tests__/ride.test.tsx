@@ -1,7 +1,7 @@
 import { billOf, meterEvent, MINUTE_MS, SECOND_MS } from '@hvilina/rules'
 import { BELARUS, rentalApi } from '@hvilina/types'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { onlineManager } from '@tanstack/react-query'
+import { focusManager, onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Linking, Platform } from 'react-native'
 import App from '@/App'
@@ -23,7 +23,8 @@ const SILENCE = "Car didn't respond, try again"
 const [car] = carsOf(1)
 const MapView = jest.fn(() => null)
 const tokenStore = { read: async () => 'token', write: async () => {}, clear: async () => {} }
-const position = { requestPermission: async () => false, hasPermission: async () => false, current: () => new Promise(() => {}) }
+const never = () => new Promise(() => {})
+const position = { requestPermission: async () => false, hasPermission: async () => false, current: never, watch: never }
 const call = jest.spyOn(apiClient, 'call')
 
 let rental
@@ -127,6 +128,33 @@ test('free waiting turns into paid waiting with no word from the server', async 
   await pass(3 * SECOND_MS)
   expect(screen.getByRole('timer')).toHaveTextContent(/^19:5\d$/)
   expect(button('Cancel for 0.10 Br')).toBeEnabled()
+})
+
+test('a driver who declines to turn location on is not asked again as the app comes back', async () => {
+  jest.spyOn(position, 'hasPermission').mockResolvedValueOnce(true)
+  const current = jest.spyOn(position, 'current').mockRejectedValue(new Error('Location settings are unsatisfied'))
+  await launch('booked')
+  await screen.findByText(/^Can’t find where you are/)
+  current.mockClear()
+
+  act(() => [false, true].forEach((focused) => focusManager.setFocused(focused)))
+  await pass(POLL_MS)
+  expect(current).not.toHaveBeenCalled()
+  expect(button('Cancel for free')).toBeEnabled()
+})
+
+test('a screen that can\'t be drawn offers support, and the trip comes back on a retry', async () => {
+  await launch('driving')
+  const logged = jest.spyOn(console, 'error').mockImplementation()
+  change({ car: null })
+  await pass(POLL_MS + SECOND_MS)
+  expect(button('Call support')).toBeEnabled()
+  logged.mockRestore()
+
+  change({ car })
+  await pass(POLL_MS + SECOND_MS)
+  await press(button('Try again'))
+  expect(button('End trip')).toBeEnabled()
 })
 
 test('a slow answer does not bring back a trip that has ended since, and the summary follows its charge until it is paid', async () => {

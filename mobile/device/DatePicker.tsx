@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { lightFormat } from 'date-fns/lightFormat'
 import { type ReactElement, useState } from 'react'
-import { Platform } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import Dialog from '@/components/ui/Dialog'
 import { useScheme } from '@/hooks/useColours'
 import useT from '@/hooks/useT'
@@ -41,9 +41,15 @@ const IosPicker = ({ title, value, min, max, onPick, onCancel }: DatePickerProps
         locale={useLanguage()}
         themeVariant={useScheme()}
         onValueChange={(_, picked) => setDate(picked)}
+        style={styles.wheels}
       />
     </Dialog>
   )
 }
+
+const styles = StyleSheet.create({
+  // The wheels have a width of their own, which is more than a small phone's dialog leaves them.
+  wheels: { alignSelf: 'center' },
+})
 
 export default Platform.OS === 'android' ? AndroidPicker : IosPicker

@@ -10,14 +10,19 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 })
 
+const ask = async (): Promise<void> => {
+  // Android asks the user only once a channel exists.
+  await Notifications.setNotificationChannelAsync(CHANNEL, { name: translate('menu.inbox'), importance: Notifications.AndroidImportance.HIGH })
+  await Notifications.requestPermissionsAsync()
+}
+
+let asked: Promise<void> | undefined
+
 const notifications: LocalNotifications = {
+  // Once a launch: on Android asking sends the app to the background, and Profile looks again at each return.
   requestPermission: async () => {
-    // Android asks the user only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: translate('menu.inbox'),
-      importance: Notifications.AndroidImportance.HIGH,
-    })
-    return (await Notifications.requestPermissionsAsync()).granted
+    await (asked ??= ask())
+    return (await Notifications.getPermissionsAsync()).granted
   },
   show: async (notice) => {
     await Notifications.scheduleNotificationAsync({

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react'
 import { Portal } from 'react-native-paper'
+import ScreenBoundary from '@/components/layout/ScreenBoundary'
 import { navigationThemeOf } from '@/config/theme'
 import { useScheme } from '@/hooks/useColours'
 import accountRoutes from './accountRoutes'
@@ -16,6 +17,8 @@ const effects = subjects.flatMap((subject) => subject.effects)
 
 const Stack = createNativeStackNavigator()
 
+const screenLayout = ({ children }: { children: ReactElement }): ReactElement => <ScreenBoundary>{children}</ScreenBoundary>
+
 /** Each effect has a component to itself, so that what it watches redraws nothing else. */
 const Effect = ({ useIt }: { useIt: () => void }): null => {
   useIt()
@@ -29,7 +32,7 @@ const RootNavigator = (): ReactElement => {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setReady(true)}>
       <Portal.Host>
-        <Stack.Navigator initialRouteName="Map" screenOptions={{ headerShown: false }}>
+        <Stack.Navigator initialRouteName="Map" screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
           {screens.map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />)}
         </Stack.Navigator>
       </Portal.Host>

@@ -3,6 +3,7 @@ import type { Point } from '@hvilina/types'
 export interface Position {
   /** Asks the user, where the system still allows asking. */
   requestPermission: () => Promise<boolean>
+  /** A permission for the approximate position does not count. */
   hasPermission: () => Promise<boolean>
   /** A fresh fix. It may never settle, so callers bring their own time limit. */
   current: () => Promise<Point>

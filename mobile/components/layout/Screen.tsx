@@ -7,6 +7,7 @@ import RoundButton from '@/components/ui/RoundButton'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import { GUTTER } from '@/config/theme'
+import useAndroidBack from '@/hooks/navigation/useAndroidBack'
 import useOnline from '@/hooks/useOnline'
 import useT from '@/hooks/useT'
 
@@ -29,6 +30,7 @@ const Screen = ({ title, children, action, footer, scroll = true, onBack }: Scre
   const { top, bottom } = useSafeAreaInsets()
   const online = useOnline()
   const focused = useIsFocused()
+  useAndroidBack(onBack ?? null)
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Row gap={0} style={[styles.header, { marginTop: top }]}>

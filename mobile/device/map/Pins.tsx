@@ -1,6 +1,6 @@
 import { PIN } from '@hvilina/theme'
 import type { Point } from '@hvilina/types'
-import { memo, type ReactElement } from 'react'
+import { memo, type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Marker } from 'react-native-maps'
 import comfortChosen from '@/assets/markers/comfort-chosen.png'
@@ -34,11 +34,11 @@ export const PlacePin = ({ kind, point }: { kind: keyof typeof PLACES, point: Po
   <Marker identifier={kind} coordinate={toLatLng(point)} tappable={false} tracksViewChanges={false} {...PLACES[kind]} />
 )
 
-const Count = ({ count }: { count: number }): ReactElement => {
+const Count = ({ count, onLayout }: { count: number, onLayout: () => void }): ReactElement => {
   const { line, surface } = useColours()
   return (
     <View style={[styles.cluster, { backgroundColor: surface, borderColor: line }]}>
-      <Text variant="label" allowFontScaling={false}>{count}</Text>
+      <Text variant="label" allowFontScaling={false} onLayout={onLayout}>{count}</Text>
     </View>
   )
 }
@@ -46,22 +46,26 @@ const Count = ({ count }: { count: number }): ReactElement => {
 type FleetPinProps = MapMarker & { greyed?: boolean, onPress: (marker: MapMarker) => void }
 
 /** The marker's fields are its props, so that it is drawn again only when one of them changes. */
-export const FleetPin = memo(({ greyed, onPress, ...marker }: FleetPinProps): ReactElement => (
-  <Marker
-    identifier={marker.id}
-    accessibilityLabel={marker.label}
-    coordinate={toLatLng(marker)}
-    anchor={CENTRE}
-    zIndex={1}
-    opacity={greyed ? 0.45 : 1}
-    image={marker.kind === 'car' ? (marker.chosen ? CHOSEN_IMAGES : CAR_IMAGES)[marker.class] : undefined}
-    tracksViewChanges={false}
-    stopPropagation
-    onPress={() => onPress(marker)}
-  >
-    {marker.kind === 'cluster' ? <Count count={marker.count} /> : null}
-  </Marker>
-))
+export const FleetPin = memo(({ greyed, onPress, ...marker }: FleetPinProps): ReactElement => {
+  // The map shows a picture of a cluster's view, and one that is taken before the layout is blank.
+  const [laidOut, setLaidOut] = useState(false)
+  return (
+    <Marker
+      identifier={marker.id}
+      accessibilityLabel={marker.label}
+      coordinate={toLatLng(marker)}
+      anchor={CENTRE}
+      zIndex={1}
+      opacity={greyed ? 0.45 : 1}
+      image={marker.kind === 'car' ? (marker.chosen ? CHOSEN_IMAGES : CAR_IMAGES)[marker.class] : undefined}
+      tracksViewChanges={marker.kind === 'cluster' && !laidOut}
+      stopPropagation
+      onPress={() => onPress(marker)}
+    >
+      {marker.kind === 'cluster' ? <Count count={marker.count} onLayout={() => setLaidOut(true)} /> : null}
+    </Marker>
+  )
+})
 
 const styles = StyleSheet.create({
   cluster: {

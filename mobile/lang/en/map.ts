@@ -14,7 +14,7 @@ const map = {
   perMinute: 'a minute',
   locate: 'Show where I am',
   bonuses: 'Bonuses: %{balance}',
-  noLocation: 'Location is off for Hvilina. Allow it to see the nearest cars and to unlock one.',
+  noLocation: 'Precise location is off for Hvilina. Allow it to see the nearest cars and to unlock one.',
   fuel: { chip: 'Fuel', chosen: 'Fuel %{pct}%+', title: 'Fuel in the tank', any: 'Any level', atLeast: '%{pct}% or more' },
   radar: {
     title: 'Radar',

@@ -32,7 +32,7 @@ const ride = {
     tooFar: '%{distance} away. Come within %{limit} to go on.',
     locating: 'Finding where you are…',
     notLocated: 'Can’t find where you are. Step into the open and try again, or ask support to let you go on.',
-    locationOff: 'Allow location, so we can tell you are at the car.',
+    locationOff: 'Allow precise location, so we can tell you are at the car.',
     toInspection: 'Go on with the inspection',
     toUnlock: 'Go on to unlock',
   },

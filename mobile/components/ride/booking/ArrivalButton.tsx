@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import Button from '@/components/ui/Button'
 import useAdapters from '@/hooks/useAdapters'
 import useFormat from '@/hooks/useFormat'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import type { RentalProps } from '@/models/ride/activeRental'
 import { call } from '@/services/apiClient'
@@ -20,7 +20,7 @@ const RECHECK_MS = 15 * SECOND_MS
 const ArrivalButton = ({ rental: { id, live } }: RentalProps): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const online = useOnline()
+  const offlineReason = useOfflineReason()
   const { position, openSettings } = useAdapters()
   const here = usePosition()
   const denied = usePositionDenied()
@@ -30,6 +30,8 @@ const ArrivalButton = ({ rental: { id, live } }: RentalProps): ReactElement => {
     queryFn: () => locate(position),
     enabled: !near && !denied,
     refetchInterval: here ? RECHECK_MS : false,
+    // Closing Android's "turn on location" dialog brings the app back, and asking then would open the dialog again without end.
+    refetchOnWindowFocus: false,
   })
   const lost = !here && !denied && !fix.isFetching
   const arrival = useMutation({
@@ -48,7 +50,7 @@ const ArrivalButton = ({ rental: { id, live } }: RentalProps): ReactElement => {
     if (!near) {
       return t('ride.booking.tooFar', { distance: format.distance(metresBetween(here, live)), limit: format.distance(LIMITS.arrivalM) })
     }
-    return online ? null : t('common.needsConnection')
+    return offlineReason
   }
 
   return (
