@@ -8,7 +8,7 @@ import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import ListRow from '@/components/ui/ListRow'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import { refresh } from '@/services/queries'
@@ -25,7 +25,7 @@ interface DisputeFormProps {
 
 const DisputeForm = ({ rentalId, subjects, onSent, onBack }: DisputeFormProps): ReactElement => {
   const t = useT()
-  const online = useOnline()
+  const offlineReason = useOfflineReason()
   const text = useDisputeDrafts((drafts) => drafts[rentalId] ?? '')
   const [first] = subjects
   const [chargeId, choose] = useState(first.chargeId)
@@ -39,7 +39,7 @@ const DisputeForm = ({ rentalId, subjects, onSent, onBack }: DisputeFormProps): 
   })
 
   const unwritten = text.trim() === '' ? t('disputes.writeFirst') : null
-  const obstacle = online ? unwritten : t('common.needsConnection')
+  const obstacle = offlineReason ?? unwritten
   const send = <Button label={t('disputes.send')} busy={sending.isPending} reason={obstacle} onPress={sending.mutate} />
   return (
     <Screen title={t('disputes.title')} footer={send} onBack={onBack}>

@@ -23,7 +23,7 @@ const PagedList = <Item extends { id: string }>({ query, header, empty, renderIt
   const readOn = (): void => void query.fetchNextPage({ cancelRefetch: false })
   const footer = query.isFetchNextPageError
     ? <Banner tone="warning" text={messageOf(query.error)} action={{ label: t('common.retry'), busy: query.isFetching, onPress: readOn }} />
-    : <Button kind="text" label={t('billing.history.more')} busy={query.isFetchingNextPage} onPress={readOn} />
+    : <Button kind="text" label={t('common.more')} busy={query.isFetchingNextPage} onPress={readOn} />
   return (
     <QueryView query={query}>
       {() => (

@@ -114,7 +114,7 @@ const billing: Translation<typeof en> = {
   },
   bonuses: {
     balance: 'Вашы бонусы',
-    rule: 'Яны самі аплачваюць да %{percent}% кожнай паездкі.',
+    rule: 'Імі аўтаматычна аплачваецца да %{percent}% кожнай паездкі.',
     loyalty: '%{percent}% пастаянным кіроўцам',
     trips: '%{done} з %{needed} паездак',
     toGo: {
@@ -147,7 +147,6 @@ const billing: Translation<typeof en> = {
     findCar: 'Знайсці машыну',
     running: 'Ідзе зараз',
     cancelled: 'Бронь скасавана',
-    more: 'Паказаць яшчэ',
   },
   receipt: {
     title: 'Чэк',
@@ -159,7 +158,7 @@ const billing: Translation<typeof en> = {
     booked: 'Бронь',
     started: 'Пачатак',
     ended: 'Заканчэнне',
-    locked: 'Машына пацвердзіла зачыненне',
+    locked: 'Машына пацвердзіла замыканне',
     distance: 'Прабег',
     vat: 'ПДВ %{percent}% у агульнай суме',
     noVat: 'Без ПДВ',

@@ -8,6 +8,7 @@ const common: Translation<typeof en> = {
   cancel: 'Скасаваць',
   done: 'Гатова',
   retry: 'Паўтарыць',
+  more: 'Паказаць яшчэ',
   loading: 'Загрузка',
   language: 'Мова',
   openSettings: 'Адкрыць налады',

@@ -143,7 +143,6 @@ const billing = {
     findCar: 'Find a car',
     running: 'Under way',
     cancelled: 'Booking cancelled',
-    more: 'Show more',
   },
   receipt: {
     title: 'Receipt',

@@ -5,6 +5,7 @@ const common = {
   cancel: 'Cancel',
   done: 'Done',
   retry: 'Try again',
+  more: 'Show more',
   loading: 'Loading',
   language: 'Language',
   openSettings: 'Open settings',

@@ -114,7 +114,7 @@ const billing: Translation<typeof en> = {
   },
   bonuses: {
     balance: 'Ваши бонусы',
-    rule: 'Они сами оплачивают до %{percent}% каждой поездки.',
+    rule: 'Ими автоматически оплачивается до %{percent}% каждой поездки.',
     loyalty: '%{percent}% постоянным водителям',
     trips: '%{done} из %{needed} поездок',
     toGo: {
@@ -147,7 +147,6 @@ const billing: Translation<typeof en> = {
     findCar: 'Найти машину',
     running: 'Идёт сейчас',
     cancelled: 'Бронь отменена',
-    more: 'Показать ещё',
   },
   receipt: {
     title: 'Чек',

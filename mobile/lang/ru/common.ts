@@ -8,6 +8,7 @@ const common: Translation<typeof en> = {
   cancel: 'Отмена',
   done: 'Готово',
   retry: 'Повторить',
+  more: 'Показать ещё',
   loading: 'Загрузка',
   language: 'Язык',
   openSettings: 'Открыть настройки',

@@ -11,7 +11,7 @@ import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import useAdapters from '@/hooks/useAdapters'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import { endSession } from '@/stores/sessionStore'
@@ -51,10 +51,10 @@ const Confirmation = ({ onCancel }: { onCancel: () => void }): ReactElement => {
 
 const DeleteAccountScreen = (): ReactElement => {
   const t = useT()
-  const online = useOnline()
+  const offlineReason = useOfflineReason()
   const [asking, setAsking] = useState(false)
   const button = (
-    <Button kind="danger" label={t('account.deletion.action')} reason={online ? null : t('common.needsConnection')} onPress={() => setAsking(true)} />
+    <Button kind="danger" label={t('account.deletion.action')} reason={offlineReason} onPress={() => setAsking(true)} />
   )
   return (
     <Screen title={t('account.deletion.title')} footer={button}>

@@ -11,7 +11,7 @@ import Text from '@/components/ui/Text'
 import useApplicationForm from '@/hooks/account/useApplicationForm'
 import useGoOn from '@/hooks/navigation/useGoOn'
 import useMe from '@/hooks/useMe'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import { DOCUMENT_SLOTS, forgetApplicationDraft } from '@/stores/applicationDraftStore'
@@ -32,7 +32,7 @@ const Intro = ({ user }: { user: User }): ReactElement => {
 const RegistrationScreen = (): ReactElement => {
   const t = useT()
   const goOn = useGoOn()
-  const online = useOnline()
+  const offlineReason = useOfflineReason()
   const me = useMe()
   const form = useApplicationForm(me.data)
   const send = useMutation({
@@ -51,7 +51,7 @@ const RegistrationScreen = (): ReactElement => {
       {send.error && <Banner tone="danger" text={messageOf(send.error)} />}
       <Button
         label={t('account.registration.send')}
-        reason={online ? form.obstacle : t('common.needsConnection')}
+        reason={offlineReason ?? form.obstacle}
         busy={send.isPending}
         onPress={send.mutate}
       />

@@ -8,6 +8,7 @@ import Card from '@/components/ui/Card'
 import ListRow from '@/components/ui/ListRow'
 import Text from '@/components/ui/Text'
 import useFormat from '@/hooks/useFormat'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
 import { queryOf, refresh } from '@/services/queries'
@@ -41,7 +42,8 @@ const SessionsScreen = (): ReactElement => {
     onSettled: () => refresh(sessionApi.list),
   })
 
-  const button = <Button kind="danger" label={t('account.sessions.endOthers')} busy={endOthers.isPending} onPress={endOthers.mutate} />
+  const reason = useOfflineReason()
+  const button = <Button kind="danger" label={t('account.sessions.endOthers')} reason={reason} busy={endOthers.isPending} onPress={endOthers.mutate} />
   return (
     <Screen title={t('account.sessions.title')} footer={others.length > 0 && button}>
       <QueryView query={query}>

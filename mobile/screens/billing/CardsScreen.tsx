@@ -12,7 +12,7 @@ import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Text from '@/components/ui/Text'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { queryOf } from '@/services/queries'
 
@@ -40,7 +40,7 @@ const CardsScreen = (): ReactElement => {
   const t = useT()
   const { navigate } = useAppNavigation()
   const query = useQuery(queryOf(cardApi.list))
-  const reason = useOnline() ? null : t('common.needsConnection')
+  const reason = useOfflineReason()
   return (
     <Screen title={t('menu.cards')} footer={<Button icon="plus" label={t('billing.cards.add')} reason={reason} onPress={() => navigate('AddCard')} />}>
       <DebtBanner />

@@ -14,7 +14,7 @@ import Button from '@/components/ui/Button'
 import Text from '@/components/ui/Text'
 import useAdapters from '@/hooks/useAdapters'
 import useFormat from '@/hooks/useFormat'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { download } from '@/services/apiClient'
 import { queryOf } from '@/services/queries'
@@ -70,7 +70,7 @@ const ReceiptScreen = ({ route: { params: { rentalId } } }: StaticScreenProps<{ 
     mutationFn: async () => sharePdf(`hvilina-${query.data?.number}.pdf`, await download(receiptApi.read, input)),
     onError: toast.failure,
   })
-  const reason = useOnline() ? null : t('common.needsConnection')
+  const reason = useOfflineReason()
   const save = <Button icon="tray-arrow-down" label={t('billing.receipt.pdf')} reason={reason} busy={pdf.isPending} onPress={pdf.mutate} />
   return (
     <Screen title={t('billing.receipt.title')} footer={query.data && save}>

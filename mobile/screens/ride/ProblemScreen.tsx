@@ -9,7 +9,7 @@ import Banner from '@/components/ui/Banner'
 import Button from '@/components/ui/Button'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
 import useNow from '@/hooks/useNow'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { isEarly, type RentalProps } from '@/models/ride/activeRental'
 import { call } from '@/services/apiClient'
@@ -30,7 +30,7 @@ const Consequence = ({ rental }: RentalProps): ReactElement => {
 
 const ProblemScreen = ({ rental }: RentalProps): ReactElement => {
   const t = useT()
-  const online = useOnline()
+  const offlineReason = useOfflineReason()
   const { popTo } = useAppNavigation()
   const { id, state } = rental
   const { problemKind, problemNote } = useDraft(id)
@@ -60,7 +60,7 @@ const ProblemScreen = ({ rental }: RentalProps): ReactElement => {
     if (photo?.id === null) {
       return t('ride.photoUnsent')
     }
-    return online ? null : t('common.needsConnection')
+    return offlineReason
   }
 
   const send = (

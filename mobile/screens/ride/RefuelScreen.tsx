@@ -12,7 +12,7 @@ import Card from '@/components/ui/Card'
 import Text from '@/components/ui/Text'
 import useCallSupport from '@/hooks/ride/useCallSupport'
 import useFormat from '@/hooks/useFormat'
-import useOnline from '@/hooks/useOnline'
+import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import type { RentalProps } from '@/models/ride/activeRental'
 import { call } from '@/services/apiClient'
@@ -23,7 +23,7 @@ const STEPS = ['card', 'fill', 'pay', 'putBack'] as const
 /** Each view of the PIN is on record, so it is fetched only when asked for, and is never stored on the phone. */
 const FuelCardPin = ({ rentalId }: { rentalId: string }): ReactElement => {
   const t = useT()
-  const online = useOnline()
+  const reason = useOfflineReason()
   const support = useCallSupport()
   const { data, error, isPending, mutate } = useMutation({ mutationFn: () => call(rentalApi.fuelCard, { params: { id: rentalId } }) })
   if (data) {
@@ -34,7 +34,6 @@ const FuelCardPin = ({ rentalId }: { rentalId: string }): ReactElement => {
       </Card>
     )
   }
-  const reason = online ? null : t('common.needsConnection')
   return (
     <>
       {error && <Banner tone="danger" text={messageOf(error)} action={support} />}

@@ -13,6 +13,7 @@ import TripNotices from '@/components/ride/trip/TripNotices'
 import useCarCommands from '@/hooks/ride/useCarCommands'
 import useSteadyCamera from '@/hooks/ride/useSteadyCamera'
 import useTrack from '@/hooks/ride/useTrack'
+import useLargeType from '@/hooks/useLargeType'
 import { isEarly, pinOf, type RentalProps } from '@/models/ride/activeRental'
 import { serverNow } from '@/services/serverClock'
 import { usePosition } from '@/stores/positionStore'
@@ -29,6 +30,9 @@ const TripScreen = ({ rental }: RentalProps): ReactElement => {
   // A driver who has parked needs the way back to the car.
   const position = state === 'parked' ? here : null
   const camera = useSteadyCamera([live, destination, position ?? track[0]], DRIVING_ZOOM)
+  // With large type it scrolls with the rest, or the footer would cover Pause.
+  const report = !problem && isEarly(rental, serverNow()) && <ProblemButton />
+  const large = useLargeType()
   return (
     <RentalLayout
       rental={rental}
@@ -43,7 +47,7 @@ const TripScreen = ({ rental }: RentalProps): ReactElement => {
       footer={(
         <>
           <EndButton rental={rental} commands={commands} />
-          {!problem && isEarly(rental, serverNow()) && <ProblemButton />}
+          {!large && report}
         </>
       )}
     >
@@ -52,6 +56,7 @@ const TripScreen = ({ rental }: RentalProps): ReactElement => {
       <CarControls rental={rental} commands={commands} />
       <RefuelRow rental={rental} />
       <TripInsurance rental={rental} />
+      {large && report}
     </RentalLayout>
   )
 }

@@ -7,6 +7,7 @@ import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import useAnnouncement from '@/hooks/ride/useAnnouncement'
 import useFormat from '@/hooks/useFormat'
+import useLargeType from '@/hooks/useLargeType'
 import useNow from '@/hooks/useNow'
 import useT from '@/hooks/useT'
 import type { RentalProps } from '@/models/ride/activeRental'
@@ -16,6 +17,7 @@ import { waitingPhaseOf } from '@/models/ride/waitingPhase'
 const WaitingClock = ({ rental }: RentalProps): ReactElement => {
   const t = useT()
   const format = useFormat()
+  const large = useLargeType()
   const now = useNow()
   const { name, leftMs, share, cancelAt } = waitingPhaseOf(rental, now)
   const label = t(`ride.waiting.${name}.label`)
@@ -23,12 +25,12 @@ const WaitingClock = ({ rental }: RentalProps): ReactElement => {
   useAnnouncement(label)
   return (
     <View style={styles.clock}>
-      <Row spread gap={12}>
-        <View style={styles.time}>
+      <Row spread wrap={large} gap={large ? 0 : 12}>
+        <View style={large ? styles.ownLine : styles.time}>
           <Text variant="caption" tone={name === 'paid' ? 'warning' : 'muted'} aria-live="polite">{label}</Text>
           <Text variant="display" role="timer">{stopwatch(leftMs)}</Text>
         </View>
-        <Text variant="caption" align="right" style={styles.terms}>
+        <Text variant="caption" style={large ? styles.ownLine : styles.terms}>
           {t(`ride.waiting.${name}.terms`, prices)}
           {'\n'}
           {t('ride.waiting.cancelledAt', { time: format.time(cancelAt) })}
@@ -42,7 +44,8 @@ const WaitingClock = ({ rental }: RentalProps): ReactElement => {
 const styles = StyleSheet.create({
   clock: { gap: 8, marginBottom: 8 },
   time: { maxWidth: '60%' },
-  terms: { flex: 1 },
+  terms: { flex: 1, textAlign: 'right' },
+  ownLine: { width: '100%' },
 })
 
 export default WaitingClock
