@@ -42,7 +42,8 @@ const NoticeRow = ({ notice }: { notice: Notice }): ReactElement => {
   const format = useFormat()
   const colours = useColours()
   const openNotice = useOpenNotice()
-  const { icon, tone } = LOOKS[notice.kind]
+  // A newer server may know kinds that this build does not.
+  const { icon, tone } = LOOKS[notice.kind] ?? { icon: 'bell-outline', tone: 'brand' }
   return (
     <Touchable onPress={() => openNotice(notice)}>
       <Card style={styles.card}>

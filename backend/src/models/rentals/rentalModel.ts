@@ -28,8 +28,6 @@ export const lock = prepareRow((db: Db, id: string) => {
 export const findActive = prepareRow((db: Db, by: { userId: string } | { carId: string }) =>
   db.selectFrom('rentals').selectAll().where((where) => where.and(by)).where('endedAt', 'is', null))
 
-export const findActiveId = async (db: Db, userId: string): Promise<string | undefined> => (await findActive(db, { userId }))?.id
-
 const WATCHED = ['id', 'carId', 'state', 'parkedRunCount', 'warnedAbroad', 'unansweredEnd', 'refuelled'] as const
 
 /** As much of a rental as tells whether a report bears on it. */

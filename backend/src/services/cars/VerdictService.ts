@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { isBooking, replyRefusal, zoneRefusal } from '@hvilina/rules'
 import type { CarReply, Refusal } from '@hvilina/types'
 import type { CarRow } from '../../models/fleet/tables'
@@ -11,6 +12,8 @@ import { hasClearlyLeft, hasRunSince, readingOf } from '../rentals/readings'
 import { park, recordOnce, resumeDriving, startTrip } from '../rentals/transitions'
 import { forgetOpenUnlock, isRented } from './carStates'
 import { takeReport } from './report'
+
+const HEAD_START_MS = 200
 
 /** The reply that a car would give, going by what it last reported. */
 export const replyFromTelemetry = ({ doorsClosed, ignitionOff, lat, lng, fuelPct }: CarRow, requestId: string, ok: boolean): CarReply =>
@@ -90,8 +93,11 @@ const withCommand = <Result>(
   return result
 })
 
-/** Every instance hears every reply. The first applies it, and the others only wake their own waiting requests. */
+/** Every instance hears every reply, and the first applies it. The one whose request waits gets a head start, to spare the others. */
 export const takeReply = async (ctx: Context, telematicsId: string, reply: CarReply): Promise<void> => {
+  if (!ctx.verdicts.isAwaited(reply.requestId)) {
+    await sleep(HEAD_START_MS)
+  }
   await ctx.telemetry.flush((report) => report.telematicsId === telematicsId)
   const asked = await commandModel.findByRequest(ctx.db, reply.requestId)
   if (asked?.telematicsId !== telematicsId) {
