@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import path from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { OFFICE_BASE } from '@hvilina/types'
 import { type DevSettings, ROOT } from '../settings'
 import { type Stack, startStack } from '../stack/startStack'
@@ -35,6 +36,11 @@ const announce = (lines: Record<string, string | undefined>): void => {
   console.log(['', 'Hvilina is running on made-up data. Ctrl-C stops all of it.', '', ...rows, ''].join('\n'))
 }
 
+const KNOCK_MS = 200
+
+/** An address is printed only once it answers. */
+const answers = (url: string): Promise<unknown> => fetch(url, { method: 'HEAD' }).catch(() => sleep(KNOCK_MS).then(() => answers(url)))
+
 /** The listeners stay, because npm passes on a Ctrl-C that the terminal has already sent. */
 const interrupted = (): Promise<unknown> => new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
 
@@ -50,15 +56,16 @@ export const launch = async (settings: DevSettings, mode: Mode): Promise<void> =
   const stack = await startStack(settings, { dataFolder, lanAddress, links })
   const bundlers = bundlersOf(settings, mode, stack).map((run) => runTool(run, ['ignore', 'inherit', 'inherit']))
   const exits = bundlers.map((bundler) => once(bundler, 'exit'))
-  announce({
+  const ended = Promise.race([interrupted().then(() => [0]), ...exits])
+  void Promise.all(Object.values(links).map(answers)).then(() => announce({
     App: links.app && `${links.app}  (${mode === 'phone' ? 'enter it in the development build' : 'the first load takes a while'})`,
     'Back office': links.office,
     'Dev console': stack.consoleUrl,
     API: stack.backend.url,
     'Test logins': `${TEST_DRIVERS[0].phone} and the others are in dev/testLogins.ts; the console shows them with their codes`,
-  })
+  }))
 
-  const [failure] = await Promise.race([interrupted().then(() => [0]), ...exits])
+  const [failure] = await ended
   bundlers.forEach((bundler) => bundler.kill())
   await Promise.all([stack.close(), ...exits])
   if (failure) {
