@@ -8,7 +8,7 @@ import type { Random } from '../../random'
 
 export const HISTORY_DAYS = 30
 
-const TRIPS = 650
+const TRIPS = 540
 /** Trips share routes, since finding one takes longer than storing a trip. */
 const ROUTES = 60
 /** Fewer than the fleet, so that a car has inspections to compare. */
