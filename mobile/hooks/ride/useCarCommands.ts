@@ -24,7 +24,9 @@ const useCarCommands = (rental: ActiveRental): CarCommands => {
   const [silences, setSilences] = useState(0)
   const { mutate, reset, isPending, variables: intent, context: stoodAt, data, error } = useMutation({
     mutationFn: async (wanted: Intent) => setbackOf(wanted, await RentalService.command(rental, commandOf(wanted))),
-    onMutate: () => rental.live,
+    // Where the car stood: the phone's idea at the tap can be stale, so the place known after the answer counts too.
+    onMutate: () => [rental.live],
+    onSettled: (_setback, _error, _intent, places) => places?.push(RentalService.lastKnown()?.rental?.live ?? rental.live),
     onSuccess: () => setSilences(0),
     onError: (cause) => {
       setSilences((count) => count + Number(isSilence(cause)))
@@ -34,7 +36,8 @@ const useCarCommands = (rental: ActiveRental): CarCommands => {
   })
 
   // A setback is history once the rental shows that the command worked after all, or the car has been driven on.
-  const outdated = Boolean(!isPending && intent && stoodAt && (isMet(intent, rental) || !isWithin(LIMITS.gpsNoiseM, stoodAt, rental.live)))
+  const droveOn = stoodAt?.every((place) => !isWithin(LIMITS.gpsNoiseM, place, rental.live))
+  const outdated = Boolean(!isPending && intent && (isMet(intent, rental) || droveOn))
   useEffect(() => {
     if (outdated) {
       reset()

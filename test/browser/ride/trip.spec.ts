@@ -52,12 +52,17 @@ test('check 8: insurance switched on at minute 10 of 20 adds 50, and cannot be s
 test('check 9: outside the zone End is refused, and the screen says how far it is to where it can end', async ({ openApp, newDriver, newCar, desk }) => {
   const [driver, car] = await Promise.all([newDriver(), newCar()])
   await driver.startTrip(car)
-  await desk(consoleApi.changeCar, { params: car, body: LANDMARKS.barysaw })
   const page = await openApp({ driver })
+  await expectText(page, 'You can end here')
 
-  await expectText(page, /^4\d(\.\d)?\skm to where you can end$/)
+  // With its polls failing, the phone learns where the car is only from the refusal.
+  await page.route('**/rentals/current', (route) => route.abort())
+  await desk(consoleApi.changeCar, { params: car, body: LANDMARKS.barysaw })
   await button(page, 'End trip').click()
-  await expect(page.getByRole('alert')).toContainText(/outside the zone.*The meter still runs/)
+  await expectText(page, /^4\d(\.\d)?\skm to where you can end$/)
+  await page.unroute('**/rentals/current')
+  await lookAgain(page)
+  await expect(page.getByRole('alert').filter({ hasText: /outside the zone.*The meter still runs/ })).toBeVisible()
   await expectState(page, 'Driving')
   expect((await driver.call(rentalApi.current)).rental).toMatchObject({ state: 'driving' })
 
