@@ -327,6 +327,15 @@ describe('staff', () => {
     expect(await ride.read()).toMatchObject({ costTotal: 0, problem: { outcome: 'free' } })
   })
 
+  test('end a trip whose car was last heard running, and it stays off the map until it reports', async () => {
+    const ride = await startTrip(world)
+    await ride.car.report({ locked: true, ignitionOff: false })
+    await asStaff((tx) => StaffRentalService.close(tx, ride.id))
+    expect(await carState(world, ride.car)).toBe('service unlocked')
+    await ride.car.report({ locked: true })
+    expect(await carState(world, ride.car)).toBe('free')
+  })
+
   test('waive the 50 m check, and cancel a booking for free', async () => {
     const ride = await book(world)
     pass(30)

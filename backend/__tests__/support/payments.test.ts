@@ -103,7 +103,7 @@ test('exports that nobody reads hold no connection and no more than a batch, and
 
   const files = Array.from({ length: world.ctx.config.databasePoolSize + 1 }, () => {
     const chunks = []
-    const stream = new Writable({ write: (chunk, _, written) => chunks.push(chunk) && written() })
+    const stream = new Writable({ highWaterMark: 16_384, write: (chunk, _, written) => chunks.push(chunk) && written() })
     stream.cork()
     return { chunks, stream, done: ExportService.write(world.ctx, admin, { from, to: today(), language: 'en' }, stream) }
   })

@@ -42,7 +42,11 @@ export default class Ride {
 
   /** False if the booking ran out first. */
   private async inspect() {
-    const arrival = await this.driver.timed(() => this.ask(rentalApi.arrive, this.car.spot))
+    const arrival = await this.driver.timed(() => keepTrying(async () => {
+      const answer = await this.ask(rentalApi.arrive, this.car.spot)
+      // Where the car's last report was lost, its next one shows the server where it stands.
+      return answer.code === 'too_far' ? this.car.report() : answer
+    }))
     if (arrival.answer.code) {
       return false
     }
@@ -154,7 +158,7 @@ export default class Ride {
 
   /** As the app does, it reads the rental again after a refusal. */
   private async ask(endpoint, body?) {
-    const answer = await this.driver.call(endpoint, { params: { id: this.rental.id }, body }, ['wrong_state', 'car_no_reply'])
+    const answer = await this.driver.call(endpoint, { params: { id: this.rental.id }, body }, ['wrong_state', 'car_no_reply', 'too_far'])
     if (answer.code) {
       await this.look()
     } else {

@@ -43,5 +43,7 @@ export const close = (tx: Tx, held: HeldRental, { at, by, free }: Closing): void
     startReading: null,
     unansweredEnd: null,
   } satisfies Partial<HeldRental['rental']>)
+  // A car that was last heard running may be anywhere, and open, until it reports again.
+  car.locked &&= car.ignitionOff
   release(tx, car)
 }
