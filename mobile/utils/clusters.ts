@@ -12,7 +12,7 @@ const OVERSCAN = 0.15
 
 type CarIndex = Supercluster<{ car: Car }>
 
-export const indexCars = (cars: Car[]): CarIndex => new Supercluster<{ car: Car }>({ extent: 256, radius: 38, minZoom: 3, maxZoom: 17 })
+export const indexCars = (cars: Car[]): CarIndex => new Supercluster<{ car: Car }>({ extent: 256, radius: 30, minZoom: 3, maxZoom: 17 })
   .load(cars.map((car) => ({ type: 'Feature', properties: { car }, geometry: { type: 'Point', coordinates: [car.lng, car.lat] } })))
 
 /** The cars and clusters in view. Where they would be too many, they are clustered as from farther away. */
