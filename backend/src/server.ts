@@ -43,7 +43,13 @@ const createContext = (config: Config, adapters: Adapters, log: Logger, pool: pg
     limiter: createLimiter(pool, config.sharedLimitScale, vault.fingerprint),
     memo: createMemo(),
     background: createBackground(log),
-    telemetry: createBatcher({ lingerMs: 200, maxBatch: 2000, handle: (reports) => TelemetryService.store(ctx, reports) }),
+    telemetry: createBatcher({
+      laneCount: 3,
+      lingerMs: 200,
+      maxBatch: 1000,
+      keyOf: ({ telematicsId }) => telematicsId,
+      handle: (reports) => TelemetryService.store(ctx, reports),
+    }),
     verdicts: createSignals(),
   }
   return ctx

@@ -37,8 +37,7 @@ export const inspect: Serves<'inspect'> = (ctx, call) => InspectionService.submi
 
 export const command: Serves<'command'> = async (ctx, { caller, params, body, voice }) => {
   const verdict = await CommandService.sendAsDriver(ctx, caller.id, params.id, body)
-  const message = verdict.reason && voice.say(`refusal.${verdict.reason}`)
-  return { ...verdict, message, rental: await RentalViewService.find(ctx, params.id) }
+  return { message: verdict.reason && voice.say(`refusal.${verdict.reason}`), ...verdict }
 }
 
 export const reportProblem: Serves<'reportProblem'> = (ctx, call) => ProblemService.report(ctx, own(call), call.body)

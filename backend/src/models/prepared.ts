@@ -16,7 +16,7 @@ type Builder<Tables, Args extends unknown[], Row> = (db: Kysely<Tables>, ...args
 
 type Query<Tables, Args extends unknown[], Result> = (db: Kysely<Tables>, ...args: Args) => Promise<Result>
 
-const statementNames = new Map<string, string>()
+const statements = new Map<string, pg.QueryConfig>()
 
 const fieldsOf = (arg: unknown): string[] | null => (arg?.constructor === Object ? Object.keys(arg) : null)
 
@@ -36,7 +36,7 @@ const prepare = <Tables, Args extends unknown[], Row, Result>(
     if (!query) {
       query = build(db, ...args.map(toSlots) as Args).compile(db)
       queries.set(shape, query)
-      statementNames.set(query.sql, statementNames.get(query.sql) ?? `hvilina_${statementNames.size}`)
+      statements.set(query.sql, statements.get(query.sql) ?? { text: query.sql, name: `hvilina_${statements.size}` })
     }
     const valueOf = ({ index, field }: Slot): unknown => (field === undefined ? args[index] : (args[index] as Fields)[field])
     const parameters = query.parameters.map((parameter) => (parameter instanceof Slot ? valueOf(parameter) : parameter))
@@ -63,7 +63,7 @@ export const withStatementNames = (pool: pg.Pool): PostgresPool => ({
     const client = await pool.connect()
     let isOutdated = false
     const query = (text: string, values: unknown[]): Promise<unknown> =>
-      client.query({ text, values, name: statementNames.get(text) }).catch((error: pg.DatabaseError) => {
+      client.query(statements.get(text) ?? text, values).catch((error: pg.DatabaseError) => {
         isOutdated ||= error.code === OUTDATED_PLAN
         throw error
       })

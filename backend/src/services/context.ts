@@ -4,8 +4,10 @@ import type { Config } from '../config/config'
 import type { Voice } from '../lang/i18n'
 import type { Db } from '../models/database'
 import * as catalogueModel from '../models/fleet/catalogueModel'
+import type { CarRow } from '../models/fleet/tables'
 import type { Limiter } from '../models/rateLimits'
-import type { CommandRow } from '../models/rentals/tables'
+import type { AddressedCommand } from '../models/rentals/commandModel'
+import type { CommandRow, OwnedRentalRow } from '../models/rentals/tables'
 import type { Adapters } from '../ports'
 import type { Background } from '../utils/background'
 import type { Batcher } from '../utils/batcher'
@@ -14,6 +16,12 @@ import type { Memo } from '../utils/memo'
 import type { Signals } from '../utils/signals'
 import type { Vault } from '../utils/vault'
 import type { HeardReport } from './cars/report'
+
+/** A command's outcome and, where that was reached on this server, how it left the rental and the car. */
+export interface Landing {
+  command: CommandRow
+  left?: { rental: OwnedRentalRow, car: CarRow }
+}
 
 /** What every service is handed: the outside world, and the state of this one server. */
 export interface Context extends Adapters {
@@ -28,7 +36,7 @@ export interface Context extends Adapters {
   /** Reports that are heard and not yet stored. */
   telemetry: Batcher<HeardReport>
   /** Wakes the requests that wait for a command, by its request id. */
-  verdicts: Signals<CommandRow>
+  verdicts: Signals<AddressedCommand, Landing>
 }
 
 /** A context inside a transaction. */

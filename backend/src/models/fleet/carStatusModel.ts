@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../database'
 import { prepareOne, prepareRows } from '../prepared'
-import type { CarStatus, TrackedCar } from './tables'
+import type { CarRow, CarStatus, TrackedCar } from './tables'
 
 // The status of any number of cars travels as one JSON value, each way.
 
@@ -32,6 +32,11 @@ const STATUS_TYPES: Record<keyof CarStatus | 'lat' | 'lng', string> = {
   unlockSeen: 'boolean',
   unlockLapsedMs: 'bigint',
 }
+
+const SAVED_FIELDS = [...Object.keys(STATUS_TYPES), 'updatedAt'] as (keyof CarRow)[]
+
+/** All of a car but what staff enter. */
+export const statusOf = (car: CarRow): Partial<CarRow> => Object.fromEntries(SAVED_FIELDS.map((field) => [field, car[field]]))
 
 const listOf = (write: (column: string, field: string, type: string) => string): RawBuilder<unknown> =>
   sql.raw(Object.entries(STATUS_TYPES).map(([field, type]) => write(field.replace(/[A-Z]/g, '_$&'), `"${field}"`, type)).join())

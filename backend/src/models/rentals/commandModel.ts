@@ -1,14 +1,39 @@
-import type { Insertable, Updateable } from 'kysely'
+import { type Insertable, sql } from 'kysely'
 import type { Db, Tables } from '../database'
+import type { CarRow } from '../fleet/tables'
 import { prepareOne, prepareRow } from '../prepared'
+import { rowReader, wholeRow } from '../wholeRow'
 import type { CommandRow } from './tables'
 
-/** Undefined if the request id is taken. */
-export const insert = prepareRow((db: Db, command: Insertable<Tables['commands']>) =>
-  db.insertInto('commands').values(command).onConflict((on) => on.column('requestId').doNothing()).returningAll())
+type NewCommand = Insertable<Tables['commands']>
+type CarStanding = Pick<CarRow, 'state' | 'serviceReason' | 'updatedAt'>
 
-export const update = prepareOne((db: Db, id: number, changes: Updateable<Tables['commands']>) =>
-  db.updateTable('commands').set(changes).where('id', '=', id).returningAll())
+/** With where its car is reached. */
+export type AddressedCommand = CommandRow & Pick<CarRow, 'telematicsId'>
+
+const readCommand = rowReader<CommandRow>()
+
+const insertRow = prepareRow((db: Db, command: NewCommand, car: CarStanding) => db
+  .with('stored', () => db.insertInto('commands').values(command).onConflict((on) => on.column('requestId').doNothing()).returningAll())
+  .with('car', (sent) => sent
+    .updateTable('cars')
+    .from('stored')
+    .set(car)
+    .set({ commandInFlight: sql`stored.id`, openUnlock: sql`coalesce(open_unlock, CASE command WHEN 'unlock' THEN stored.id END)` })
+    .where('cars.id', '=', command.carId)
+    .where('status', '=', 'sent'))
+  .selectFrom('stored')
+  .select(wholeRow<CommandRow>('stored').as('command')))
+
+/**
+ * A command that is sent becomes its car's command in flight, and an unlock its open one unless an earlier one is open. The car then
+ * stands as given. Undefined if the request id is taken.
+ */
+export const insert = async (db: Db, command: NewCommand, car: CarStanding): Promise<CommandRow | undefined> => {
+  const { state, serviceReason, updatedAt } = car
+  const stored = await insertRow(db, command, { state, serviceReason, updatedAt })
+  return stored && readCommand(stored.command)
+}
 
 export const get = prepareOne((db: Db, id: number) => db.selectFrom('commands').selectAll().where('id', '=', id))
 

@@ -1,4 +1,4 @@
-import { type Insertable, sql, type Updateable } from 'kysely'
+import { type Insertable, type SelectQueryBuilder, sql, type Updateable } from 'kysely'
 import type { Db, Tables } from '../database'
 import { prepareOne, prepareRow, prepareRows } from '../prepared'
 import type { RentalRow } from './tables'
@@ -7,23 +7,24 @@ type NewRental = Omit<Insertable<Tables['rentals']>, 'events'> & Pick<RentalRow,
 
 const insertRow = prepareOne((db: Db, row: Insertable<Tables['rentals']>) => db.insertInto('rentals').values(row).returningAll())
 
-const update = prepareRow((db: Db, id: string, row: Updateable<Tables['rentals']>) =>
-  db.updateTable('rentals').set(row).where('id', '=', id))
-
 export const insert = (db: Db, rental: NewRental): Promise<RentalRow> =>
   insertRow(db, { ...rental, events: JSON.stringify(rental.events) })
 
-export const save = (db: Db, { id, number, userId, carId, tariffId, terms, bookedAt, ...rental }: RentalRow): Promise<unknown> =>
-  update(db, id, { ...rental, events: JSON.stringify(rental.events), lines: JSON.stringify(rental.lines) })
+/** What may change after booking, as it is stored. */
+export const progressOf = ({ id, number, userId, carId, tariffId, terms, bookedAt, ...rental }: RentalRow): Updateable<Tables['rentals']> =>
+  ({ ...rental, events: JSON.stringify(rental.events), lines: JSON.stringify(rental.lines) })
 
-export const saveProblem = (db: Db, id: string, problem: RentalRow['problem']): Promise<unknown> => update(db, id, { problem })
+export const saveProblem = (db: Db, id: string, problem: RentalRow['problem']): Promise<unknown> =>
+  db.updateTable('rentals').set({ problem }).where('id', '=', id).execute()
 
 /** Locks the driver first, since the condition needs their row. Locking the rental then gives it as it is after the wait. */
-export const lock = prepareRow((db: Db, id: string) => {
+export const locking = (db: Db, id: string): SelectQueryBuilder<Tables, 'rentals', RentalRow> => {
   const rental = db.selectFrom('rentals').where('id', '=', id)
   const lockedDriver = db.selectFrom('users').select('id').where('id', '=', rental.select('userId')).forNoKeyUpdate()
   return rental.selectAll().where('userId', 'is not distinct from', lockedDriver).forNoKeyUpdate()
-})
+}
+
+export const lock = prepareRow(locking)
 
 export const findActive = prepareRow((db: Db, by: { userId: string } | { carId: string }) =>
   db.selectFrom('rentals').selectAll().where((where) => where.and(by)).where('endedAt', 'is', null))

@@ -1,13 +1,14 @@
 import { LIMITS, zoneRefusal } from '@hvilina/rules'
-import { type CommandName, type CommandRequest, ERROR_STATUS, type Refusal, type Verdict } from '@hvilina/types'
+import { type CommandName, type CommandRequest, ERROR_STATUS, type Refusal, type Rental, type Verdict } from '@hvilina/types'
 import type { CarRow } from '../../models/fleet/tables'
 import * as commandModel from '../../models/rentals/commandModel'
 import * as rentalModel from '../../models/rentals/rentalModel'
 import type { CommandRow } from '../../models/rentals/tables'
 import AppError from '../../utils/AppError'
-import { type Context, inTransaction, type Tx } from '../context'
-import { hasActiveRental, type HeldCar, holdCar, holdRental, requireAllowed, save } from '../rentals/held'
-import { isRented } from './carStates'
+import { type Context, inTransaction, type Landing, type Tx } from '../context'
+import { hasActiveRental, type HeldCar, holdCar, holdRental, requireAllowed } from '../rentals/held'
+import * as RentalViewService from '../rentals/RentalViewService'
+import { isRented, reviewIfIdle } from './carStates'
 import { IN_TOUCH_MS } from './report'
 import * as VerdictService from './VerdictService'
 
@@ -16,10 +17,10 @@ const RECHECK_MS = 1000
 
 type Order = Pick<CommandRow, 'requestId' | 'command' | 'createdAt' | 'byStaff'>
 
-/** A stored command, and where to send it if it has yet to go out. */
+/** A stored command, and whether it has yet to go out. */
 interface Dispatch {
-  command: CommandRow
-  telematicsId?: string
+  command: commandModel.AddressedCommand
+  isNew: boolean
 }
 
 /** Where we know that the trip can't end, the car is not asked: it stays as it is, open and drivable. */
@@ -32,9 +33,11 @@ const store = async (tx: Tx, held: HeldCar, order: Order): Promise<Dispatch> => 
     throw new AppError('car_busy')
   }
   const refusal = foreseenRefusal(tx, car, order)
+  const carOnceSent = { ...car, locked: car.locked && order.command !== 'unlock' }
+  reviewIfIdle(tx, carOnceSent)
   const command = await commandModel.insert(tx.db, {
-    ...order,
     carId: car.id,
+    ...order,
     rentalId: rental?.id,
     runCount: car.runCount,
     givesUpAt: new Date(Date.now() + LIMITS.commandTimeoutMs),
@@ -42,38 +45,32 @@ const store = async (tx: Tx, held: HeldCar, order: Order): Promise<Dispatch> => 
     ...(refusal && {
       refusal, reply: VerdictService.replyFromTelemetry(car, order.requestId, false), answeredBy: 'telemetry', answeredAt: order.createdAt,
     }),
-  })
+  }, carOnceSent)
   if (!command) {
     throw new AppError('request_reused')
   }
-  if (refusal) {
-    return { command }
-  }
-  car.commandInFlight = command.id
-  if (order.command === 'unlock') {
-    car.openUnlock ??= command.id
-  }
-  await save(tx, { car, rental: null })
-  return { command, telematicsId: car.telematicsId }
+  return { command: { telematicsId: car.telematicsId, ...command }, isNew: !refusal }
 }
 
-const awaitOutcome = async (ctx: Context, sent: CommandRow): Promise<CommandRow> => {
-  let command = sent
-  while (command.status === 'sent') {
-    const leftMs = command.givesUpAt.getTime() - Date.now()
-    command = leftMs > 0
-      ? await ctx.verdicts.next(command.requestId, Math.min(leftMs, RECHECK_MS)) ?? await commandModel.get(ctx.db, command.id)
-      : await VerdictService.giveUp(ctx, command)
+const awaitLanding = async (ctx: Context, sent: commandModel.AddressedCommand): Promise<Landing> => {
+  let landing: Landing = { command: sent }
+  while (landing.command.status === 'sent') {
+    const leftMs = sent.givesUpAt.getTime() - Date.now()
+    landing = leftMs > 0
+      ? await ctx.verdicts.next(sent.requestId, sent, Math.min(leftMs, RECHECK_MS)) ?? { command: await commandModel.get(ctx.db, sent.id) }
+      : { command: await VerdictService.giveUp(ctx, sent) }
   }
-  return command
+  return landing
 }
 
-const dispatch = async (ctx: Context, { command, telematicsId }: Dispatch): Promise<Verdict> => {
-  const { carId, rentalId, requestId, createdAt } = command
+const dispatch = async (ctx: Context, { command, isNew }: Dispatch): Promise<Landing> => {
+  const { carId, rentalId, requestId, createdAt, telematicsId } = command
   const expiresAt = new Date(createdAt.getTime() + LIMITS.commandTimeoutMs).toISOString()
-  const linkIsDown = telematicsId && !ctx.cars.send(telematicsId, { carId, command: command.command, rentalId, requestId, expiresAt })
+  const linkIsDown = isNew && !ctx.cars.send(telematicsId, { carId, command: command.command, rentalId, requestId, expiresAt })
+  return linkIsDown ? { command: await VerdictService.giveUp(ctx, command) } : awaitLanding(ctx, command)
+}
 
-  const { status, reply, refusal } = await (linkIsDown ? VerdictService.giveUp(ctx, command) : awaitOutcome(ctx, command))
+const verdictOf = ({ command: { status, reply, refusal } }: Landing): Verdict => {
   if (status === 'unanswered' || !reply) {
     throw new AppError('car_no_reply')
   }
@@ -83,20 +80,22 @@ const dispatch = async (ctx: Context, { command, telematicsId }: Dispatch): Prom
 type Identity = Pick<CommandRow, 'requestId' | 'command' | 'carId'> & { rentalId?: string }
 
 /** A repeated request conflicts with its first, one way or another, and gets the result of that one instead. */
-const send = async (ctx: Context, asked: Identity, admit: (tx: Tx) => Promise<Dispatch>): Promise<Verdict> =>
+const send = async (ctx: Context, asked: Identity, admit: (tx: Tx) => Promise<Dispatch>): Promise<Landing> =>
   dispatch(ctx, await inTransaction(ctx, admit).catch(async (error: unknown) => {
     const isConflict = error instanceof AppError && ERROR_STATUS[error.code] === 409
     const first = isConflict ? await commandModel.findByRequest(ctx.db, asked.requestId) : undefined
     if (first?.carId !== asked.carId || first.command !== asked.command || first.rentalId !== (asked.rentalId ?? first.rentalId)) {
       throw error
     }
-    return { command: first }
+    return { command: first, isNew: false }
   }))
 
-export const sendAsDriver = async (ctx: Context, userId: string, rentalId: string, request: CommandRequest): Promise<Verdict> => {
+type DriverVerdict = Verdict & { rental: Rental }
+
+export const sendAsDriver = async (ctx: Context, userId: string, rentalId: string, request: CommandRequest): Promise<DriverVerdict> => {
   const { requestId, command } = request
   const createdAt = ctx.clock.now()
-  return send(ctx, request, async (tx) => {
+  const landing = await send(ctx, request, async (tx) => {
     const held = await holdRental(tx, rentalId, userId)
     if (request.rentalId !== rentalId || request.carId !== held.car.id) {
       throw new AppError('wrong_car')
@@ -107,6 +106,10 @@ export const sendAsDriver = async (ctx: Context, userId: string, rentalId: strin
     }
     return store(tx, held, { requestId, command, createdAt, byStaff: false })
   })
+  const verdict = verdictOf(landing)
+  const { left } = landing
+  const rental = await (left?.rental.id === rentalId ? RentalViewService.showHeld(ctx, left) : RentalViewService.find(ctx, rentalId))
+  return { rental, ...verdict }
 }
 
 interface StaffOrder {
@@ -119,7 +122,7 @@ interface StaffOrder {
 export const sendAsStaff = async (ctx: Context, order: StaffOrder, record: (tx: Tx) => Promise<unknown>): Promise<Verdict> => {
   const { carId, command, requestId } = order
   const createdAt = ctx.clock.now()
-  return send(ctx, order, async (tx) => {
+  return verdictOf(await send(ctx, order, async (tx) => {
     const held = await holdCar(tx, carId, (await rentalModel.findActive(tx.db, { carId }))?.id ?? null)
     if (hasActiveRental(held)) {
       requireAllowed(held, command, createdAt)
@@ -128,5 +131,5 @@ export const sendAsStaff = async (ctx: Context, order: StaffOrder, record: (tx: 
     }
     await record(tx)
     return store(tx, held, { requestId, command, createdAt, byStaff: true })
-  })
+  }))
 }

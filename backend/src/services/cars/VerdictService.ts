@@ -52,13 +52,13 @@ const updateRental = async (tx: Tx, held: HeldRental, command: CommandRow, refus
   }
 }
 
-const land = (tx: Tx, { car }: HeldCar, command: CommandRow, outcome: Partial<CommandRow>): Promise<CommandRow> => {
-  if (car.commandInFlight === command.id) {
-    car.commandInFlight = null
+const land = (tx: Tx, held: HeldCar, command: CommandRow): CommandRow => {
+  if (held.car.commandInFlight === command.id) {
+    held.car.commandInFlight = null
   }
-  const landed = commandModel.update(tx.db, command.id, outcome)
-  tx.afterCommit('Waking a request', async (ctx) => ctx.verdicts.send(command.requestId, await landed))
-  return landed
+  held.landed = command
+  tx.afterCommit('Waking a request', async (ctx) => ctx.verdicts.send(command.requestId, { command, left: held.rental ? held : undefined }))
+  return command
 }
 
 const answer = async (tx: Tx, held: HeldCar, command: CommandRow, reply: CarReply, answeredBy: CommandRow['answeredBy']): Promise<void> => {
@@ -77,7 +77,7 @@ const answer = async (tx: Tx, held: HeldCar, command: CommandRow, reply: CarRepl
   }
   const verdict = refusal ? 'refused' : 'confirmed'
   const status = outdated && command.status === 'unanswered' ? command.status : verdict
-  await land(tx, held, command, { status, reply, refusal, answeredBy, answeredAt: tx.clock.now() })
+  land(tx, held, { ...command, status, reply, refusal, answeredBy, answeredAt: tx.clock.now() })
 }
 
 /** Works on a command under the locks of its rental and car, as it stands once they are held. */
@@ -95,15 +95,16 @@ const withCommand = <Result>(
 
 /** Every instance hears every reply, and the first applies it. The one whose request waits gets a head start, to spare the others. */
 export const takeReply = async (ctx: Context, telematicsId: string, reply: CarReply): Promise<void> => {
-  if (!ctx.verdicts.isAwaited(reply.requestId)) {
+  const awaited = ctx.verdicts.questionOf(reply.requestId)
+  if (!awaited) {
     await sleep(HEAD_START_MS)
   }
-  await ctx.telemetry.flush((report) => report.telematicsId === telematicsId)
-  const asked = await commandModel.findByRequest(ctx.db, reply.requestId)
+  await ctx.telemetry.flush(telematicsId)
+  const asked = awaited ?? await commandModel.findByRequest(ctx.db, reply.requestId)
   if (asked?.telematicsId !== telematicsId) {
     return
   }
-  const wake = (command: CommandRow): void => ctx.verdicts.send(command.requestId, command)
+  const wake = (command: CommandRow): void => ctx.verdicts.send(command.requestId, { command })
   if (asked.reply) {
     return wake(asked)
   }
@@ -146,7 +147,7 @@ export const giveUp = (ctx: Context, overdue: CommandRow): Promise<CommandRow> =
       await alertModel.raise(tx.db, { kind: 'end_unanswered', carId: car.id, rentalId: rental.id }, tx.clock.now())
     }
   }
-  return land(tx, held, command, { status: 'unanswered' })
+  return land(tx, held, { ...command, status: 'unanswered' })
 })
 
 /** For commands whose server died while it waited. */

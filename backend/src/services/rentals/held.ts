@@ -1,11 +1,10 @@
 import { allows, isActive, type RentalAction, stateAt } from '@hvilina/rules'
 import type { NoticeKind } from '@hvilina/types'
 import * as carModel from '../../models/fleet/carModel'
-import * as carStatusModel from '../../models/fleet/carStatusModel'
 import type { CarRow } from '../../models/fleet/tables'
 import * as alertModel from '../../models/rentals/alertModel'
-import * as rentalModel from '../../models/rentals/rentalModel'
-import type { OwnedRentalRow } from '../../models/rentals/tables'
+import * as heldModel from '../../models/rentals/heldModel'
+import type { CommandRow, OwnedRentalRow, RentalRow } from '../../models/rentals/tables'
 import AppError, { orNotFound } from '../../utils/AppError'
 import * as NoticeService from '../accounts/NoticeService'
 import * as SettlementService from '../billing/SettlementService'
@@ -13,36 +12,38 @@ import { reviewIfIdle } from '../cars/carStates'
 import type { Tx } from '../context'
 import { nextDueAt } from './deadlines'
 
-// A use case holds a rental and its car under lock, changes the two rows in memory, and saves them once.
+// A use case holds a rental and its car under lock, changes the rows in memory, and saves them once.
 
-export interface HeldRental {
-  rental: OwnedRentalRow
+interface Held<Rental> {
+  rental: Rental
   car: CarRow
+  /** A command of the car's that came to an outcome meanwhile. */
+  landed?: CommandRow
 }
 
-export type HeldCar = HeldRental | { rental: null, car: CarRow }
+export type HeldRental = Held<OwnedRentalRow>
+export type HeldCar = HeldRental | Held<null>
 
 export const hasActiveRental = (held: HeldCar): held is HeldRental => held.rental !== null && isActive(held.rental.state)
 
-const lockRental = async (tx: Tx, id: string): Promise<OwnedRentalRow | null> => {
-  const rental = await rentalModel.lock(tx.db, id)
-  return rental?.userId ? { ...rental, userId: rental.userId } : null
-}
+const isOwned = (held: Held<RentalRow>): held is HeldRental => held.rental.userId !== null
 
 /** With `userId`, another driver's rental is not found. */
 export const holdRental = async (tx: Tx, id: string, userId?: string): Promise<HeldRental> => {
-  const rental = await lockRental(tx, id)
-  if (!rental || (userId !== undefined && rental.userId !== userId)) {
+  const held = await heldModel.lock(tx.db, id)
+  if (!held || !isOwned(held) || (userId !== undefined && held.rental.userId !== userId)) {
     throw new AppError('not_found')
   }
-  return { rental, car: orNotFound(await carModel.lock(tx.db, rental.carId)) }
+  return held
 }
 
-/** The rental is held only if it is still active. */
+/** The rental, which must be one of this car's, is held only if it is still active. */
 export const holdCar = async (tx: Tx, carId: string, rentalId: string | null): Promise<HeldCar> => {
-  const rental = rentalId === null ? null : await lockRental(tx, rentalId)
-  const car = orNotFound(await carModel.lock(tx.db, carId))
-  return rental && isActive(rental.state) ? { rental, car } : { rental: null, car }
+  const held = rentalId !== null && await heldModel.lock(tx.db, rentalId)
+  if (!held) {
+    return { rental: null, car: orNotFound(await carModel.lock(tx.db, carId)) }
+  }
+  return isOwned(held) && isActive(held.rental.state) ? held : { rental: null, car: held.car }
 }
 
 export const requireAllowed = ({ rental }: HeldRental, action: RentalAction, now: Date): void => {
@@ -53,13 +54,12 @@ export const requireAllowed = ({ rental }: HeldRental, action: RentalAction, now
 }
 
 /** A rental that was closed while held is paid for here, so its price, receipt, charge and the car's release commit together. */
-export const save = async (tx: Tx, { rental, car }: HeldCar): Promise<void> => {
+export const save = async (tx: Tx, { rental, car, landed }: HeldCar): Promise<void> => {
   reviewIfIdle(tx, car)
-  await carStatusModel.save(tx.db, [car])
+  await heldModel.save(tx.db, car, rental && { ...rental, dueAt: nextDueAt(rental, tx.clock.now()) }, landed)
   if (!rental) {
     return
   }
-  await rentalModel.save(tx.db, { ...rental, dueAt: nextDueAt(rental, tx.clock.now()) })
   if (rental.state === 'finished') {
     await alertModel.closeOfRental(tx.db, rental.id, ['abroad', 'end_unanswered'], tx.clock.now())
   }
