@@ -21,7 +21,7 @@ const zones = [
   ...oneWay('.', [['test', 'bench'], ['dev'], APPS, ['packages']]),
   ...APPS.map((app) => ({ target: app, from: APPS.filter((other) => other !== app), message: 'Apps share code through packages/.' })),
   ...oneWay('backend/src', [
-    ['index.ts', 'setup'],
+    ['index.ts', 'choreThread.ts', 'setup'],
     ['adapters'],
     ['server.ts', 'app.ts'],
     ['routes'],

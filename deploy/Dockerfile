@@ -7,7 +7,7 @@ RUN npm ci --ignore-scripts --workspace backend --workspace admin \
   && npm ci --ignore-scripts --workspace backend --omit dev
 
 FROM node:24-slim
-ENV NODE_ENV=production
+ENV NODE_ENV=production MALLOC_ARENA_MAX=2
 WORKDIR /opt/hvilina
 COPY --from=build /opt/hvilina/package.json ./
 COPY --from=build /opt/hvilina/node_modules node_modules

@@ -13,7 +13,7 @@ const onlyOurCode: Plugin = {
 await rm(path.join(backend, 'dist'), { recursive: true, force: true })
 await build({
   absWorkingDir: backend,
-  entryPoints: ['./src/index.ts', './src/setup/*.ts'],
+  entryPoints: ['./src/index.ts', './src/choreThread.ts', './src/setup/*.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -5,6 +5,7 @@ import httpPaymentProvider from './adapters/httpPaymentProvider'
 import httpPurchaseVerifier from './adapters/httpPurchaseVerifier'
 import kannelSmsGateway from './adapters/kannelSmsGateway'
 import { connectCarLink } from './adapters/mqttCarLink'
+import threadChoreRunner from './adapters/threadChoreRunner'
 import loadSettings from './config/loadSettings'
 import type { PhotoStore } from './ports'
 import { startServer } from './server'
@@ -32,6 +33,7 @@ const serve = async (): Promise<void> => {
     photos,
     sms: kannelSmsGateway(sms, log),
     payments: httpPaymentProvider(payments),
+    runChore: threadChoreRunner(path.join(import.meta.dirname, 'choreThread.js')),
     purchases: purchases && httpPurchaseVerifier(purchases),
   }, log)
   log.info('Serving', { host: config.host, port: server.port })

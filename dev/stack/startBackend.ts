@@ -8,6 +8,7 @@ import { type RunningServer, startServer } from '@hvilina/backend/server'
 import { createLogger, type Logger } from '@hvilina/backend/utils/logger'
 import { BELARUS } from '@hvilina/types'
 import { startBroker } from '../standins/broker'
+import choresInPlace from '../standins/choresInPlace'
 import { createDevClock, type DevClock } from '../standins/clock'
 import { createDatabaseIfMissing } from '../standins/database'
 import { type LocalProvider, startProvider } from '../standins/provider/startProvider'
@@ -68,6 +69,7 @@ export const startBackend = async (options: BackendOptions): Promise<DevBackend>
     sms,
     photos: folderPhotoStore(options.photoFolder),
     payments: httpPaymentProvider(provider),
+    runChore: choresInPlace,
     purchases: httpPurchaseVerifier(verifier),
   })
   const server = await startServer(config, adapters, log).catch(async (error: unknown) => {

@@ -4,7 +4,7 @@ import { startProvider } from '@hvilina/dev/standins/provider/startProvider'
 import { createLogger } from '@hvilina/backend/utils/logger'
 import { authenticatorOf } from '@hvilina/backend/utils/totp'
 import {
-  accountApi, cardApi, carImportApi, carTopic, firstRunApi, fleetApi, officeSessionApi, officeZoneApi, photoApi, pricingApi,
+  accountApi, baseMapApi, cardApi, carImportApi, carTopic, firstRunApi, fleetApi, officeSessionApi, officeZoneApi, photoApi, pricingApi,
   receiptApi, rentalApi,
 } from '@hvilina/types'
 import supertest from 'supertest'
@@ -72,8 +72,8 @@ beforeAll(async () => {
 const npm = (args, changes = {}) => run('npm', ['--silent', ...args], { env: { ...process.env, ...env, ...changes } })
 
 /** Resolves to the headers of their session. */
-const firstAdmin = async ({ url }) => {
-  const { stdout } = await npm(['run', 'create-admin', 'vera@hvilina.example', 'Vera', 'Lis'])
+const firstAdmin = async ({ url }, settings = {}) => {
+  const { stdout } = await npm(['run', 'create-admin', 'vera@hvilina.example', 'Vera', 'Lis'], settings)
   const token = /^https:\/\/hvilina\.example\/admin\/join#(.+)$/m.exec(stdout)[1]
   const guest = createApiClient(url)
   const code = authenticatorOf((await guest.ok(officeSessionApi.invitation, { body: { token } })).totpSecret).generate()
@@ -134,6 +134,8 @@ test('an empty database gets to a paid trip, which outlasts the stop of a backen
 
   await until(async () => (await driver.ok(rentalApi.read, { params })).payment.chargeStatus === 'paid')
   expect((await provider.book.readPage()).items).toMatchObject([{ status: 'captured', amount: costTotal / 2 }])
+  const { body: pdf } = await driver.call(receiptApi.read, { params, headers: { Accept: 'application/pdf' } })
+  expect(pdf.toString('latin1')).toMatch(/^%PDF-.*DejaVuSans.*%%EOF\n$/s)
   expect(backends.map(({ output }) => output()).join('')).not.toMatch(/"level":"(error|warn)"/)
 
   const copy = await backUpAndRestore()
@@ -143,6 +145,20 @@ test('an empty database gets to a paid trip, which outlasts the stop of a backen
   }
   await npm(['run', 'reconcile:release'], copy)
 }, 180_000)
+
+test('files are read in a thread, whose refusals arrive whole and which keeps no backend from stopping', async () => {
+  const settings = { DATABASE_URL: await newDatabase() }
+  const backend = await startRelease(settings)
+  const admin = createApiClient(backend.url, await firstAdmin(backend, settings))
+  const upload = (shape) => ({ params: { kind: 'green' }, query: { reason }, file: Buffer.from(JSON.stringify(shape)) })
+
+  await admin.ok(baseMapApi.uploadLayer, upload(CITY))
+  expect((await admin.ok(baseMapApi.read)).layers).toMatchObject([{ data: { features: [{ geometry: { type: 'MultiPolygon' } }] } }])
+  const bowTie = { type: 'Polygon', coordinates: [[[27.5, 53.8], [27.7, 54], [27.7, 53.8], [27.5, 54], [27.5, 53.8]]] }
+  expect((await admin.call(officeZoneApi.preview, upload(bowTie))).body)
+    .toMatchObject({ code: 'zone_crosses_itself', details: { lat: 53.9, lng: 27.6 } })
+  expect(await backend.stop('SIGTERM')).toBe(0)
+}, 45_000)
 
 test('nginx serves the back office over TLS, and keeps what was searched for out of its log', async () => {
   const nginx = await startNginx(backends[0].url)

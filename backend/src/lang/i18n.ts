@@ -24,7 +24,7 @@ i18n.pluralization.register('be', useMakePlural({ pluralizer: plurals.be }))
 // One pass, so that a blank inside someone's text stays text.
 i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (_blank, name: string) => String(values[name] ?? ''))
 
-const createVoice = (language: Language, country: Country): Voice => {
+export const createVoice = (language: Language, country: Country): Voice => {
   const format = createFormatter(language, country)
   return {
     ...format,

@@ -1,4 +1,5 @@
 import type { CarLink } from './carLink'
+import type { ChoreRunner } from './choreRunner'
 import type { Clock } from './clock'
 import type { PaymentProvider } from './paymentProvider'
 import type { PhotoStore } from './photoStore'
@@ -6,6 +7,7 @@ import type { PurchaseVerifier } from './purchaseVerifier'
 import type { SmsGateway } from './smsGateway'
 
 export type * from './carLink'
+export type * from './choreRunner'
 export type * from './clock'
 export type * from './paymentProvider'
 export type * from './photoStore'
@@ -19,6 +21,7 @@ export interface Adapters {
   sms: SmsGateway
   photos: PhotoStore
   payments: PaymentProvider
+  runChore: ChoreRunner
   /** Without it, Passes are not on sale. */
   purchases?: PurchaseVerifier
 }

@@ -9,7 +9,9 @@ export interface PackedJson {
   etag: string
 }
 
-export const packJson = async (value: unknown): Promise<PackedJson> => {
-  const plain = Buffer.from(JSON.stringify(value))
+export const packJsonText = async (json: string): Promise<PackedJson> => {
+  const plain = Buffer.from(json)
   return { plain, gzipped: await promisify(gzip)(plain), etag: `W/"${hash('sha1', plain, 'base64url')}"` }
 }
+
+export const packJson = (value: unknown): Promise<PackedJson> => packJsonText(JSON.stringify(value))

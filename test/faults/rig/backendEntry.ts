@@ -6,6 +6,7 @@ import httpPaymentProvider from '@hvilina/backend/adapters/httpPaymentProvider'
 import httpPurchaseVerifier from '@hvilina/backend/adapters/httpPurchaseVerifier'
 import { connectCarLink } from '@hvilina/backend/adapters/mqttCarLink'
 import { startServer } from '@hvilina/backend/server'
+import choresInPlace from '@hvilina/dev/standins/choresInPlace'
 import { createRandom } from '@hvilina/dev/random'
 import { sharedClock } from './sharedClock'
 
@@ -51,6 +52,7 @@ const server = await startServer(config, {
   photos: { ...photos, put: failing('photo store full', 0.2, photos.put) },
   payments: { ...payments, charge: timingOut(payments.charge), refund: timingOut(payments.refund) },
   purchases: httpPurchaseVerifier(verifier),
+  runChore: choresInPlace,
 }, log).catch((error) => {
   log.error('The server cannot start', { error })
   process.exit(1)

@@ -13,5 +13,5 @@ export const payDebt: Controller<typeof debtApi.pay, Driver> = async (ctx, { cal
 
 export const receipt: Controller<typeof receiptApi.read, Driver> = async (ctx, { caller, params, voice, req }) => {
   const found = await ReceiptService.read(ctx, params.id, caller.id)
-  return req.accepts('json', receiptApi.read.download) === receiptApi.read.download ? sendReceiptPdf(found, voice) : found
+  return req.accepts('json', receiptApi.read.download) === receiptApi.read.download ? sendReceiptPdf(ctx, found, voice) : found
 }

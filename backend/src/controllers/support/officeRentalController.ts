@@ -22,7 +22,8 @@ export const list: Serves<'list'> = (ctx, { query }) => RentalListService.list(c
 
 export const story: Serves<'story'> = (ctx, { params }) => StoryService.tell(ctx, params.id)
 
-export const receipt: Serves<'receipt'> = async (ctx, { params, voice }) => sendReceiptPdf(await ReceiptService.read(ctx, params.id), voice)
+export const receipt: Serves<'receipt'> = async (ctx, { params, voice }) =>
+  sendReceiptPdf(ctx, await ReceiptService.read(ctx, params.id), voice)
 
 export const command: Serves<'command'> = (ctx, call) => InterventionService.command(ctx, intervention(call), call.body)
 

@@ -1,7 +1,5 @@
 import type { baseMapApi, Operator } from '@hvilina/types'
 import * as BaseMapService from '../../services/upkeep/BaseMapService'
-import { parseJsonFile } from '../../services/upkeep/geo/geoJson'
-import toMapLayer from '../../services/upkeep/geo/toMapLayer'
 import { type Controller, sendPacked } from '../controller'
 
 export const read: Controller<typeof baseMapApi.read> = async (ctx) => sendPacked(await BaseMapService.read(ctx))
@@ -10,7 +8,7 @@ export const setSource: Controller<typeof baseMapApi.setSource, Operator> = (ctx
   BaseMapService.setSource(ctx, caller, source, reason)
 
 export const uploadLayer: Controller<typeof baseMapApi.uploadLayer, Operator> = (ctx, { caller, params, query, file }) =>
-  BaseMapService.setLayer(ctx, caller, toMapLayer(params.kind, parseJsonFile(file), ctx.config.country.centre), query.reason)
+  BaseMapService.setLayer(ctx, caller, params.kind, file, query.reason)
 
 export const removeLayer: Controller<typeof baseMapApi.removeLayer, Operator> = (ctx, { caller, params, body }) =>
   BaseMapService.removeLayer(ctx, caller, params.kind, body.reason)

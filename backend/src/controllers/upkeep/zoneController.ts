@@ -1,5 +1,4 @@
 import type { officeZoneApi, Operator } from '@hvilina/types'
-import { readZoneFile } from '../../services/upkeep/geo/zoneFile'
 import * as ZoneService from '../../services/upkeep/ZoneService'
 import type { Controller } from '../controller'
 
@@ -12,11 +11,10 @@ export const edit: Controller<typeof officeZoneApi.edit, Operator> = (ctx, { cal
 export const remove: Controller<typeof officeZoneApi.remove, Operator> = (ctx, { caller, params, body }) =>
   ZoneService.remove(ctx, caller, params.id, body.reason)
 
-export const preview: Controller<typeof officeZoneApi.preview> = (ctx, { file, voice }) =>
-  readZoneFile(file, ctx.config.country.centre, voice)
+export const preview: Controller<typeof officeZoneApi.preview> = (ctx, { file, voice }) => ZoneService.preview(ctx, file, voice.language)
 
 export const importAll: Controller<typeof officeZoneApi.import, Operator> = async (ctx, { caller, file, query, voice }) => {
-  const found = await readZoneFile(file, ctx.config.country.centre, voice)
+  const found = await ZoneService.preview(ctx, file, voice.language)
   await ZoneService.importAll(ctx, caller, found, query)
   return found
 }

@@ -6,8 +6,11 @@ import type { CarRow } from '../fleet/tables'
 import { listPage } from '../lists'
 
 const PAPERS = ['plate', 'plateKey', 'model', 'class', 'body', 'telematicsId', 'fullRangeKm', 'fuelPinSealed'] as const
+const KNOWN = ['id', 'state', 'hold', ...PAPERS] as const
 
 export type PapersRow = Insertable<Tables['cars']>
+/** As much of a car as an import compares. */
+export type KnownCar = Pick<CarRow, typeof KNOWN[number]>
 
 const STANDING = sql<FleetStanding>`CASE WHEN hold = 'retired' THEN hold ELSE state END`
 
@@ -31,7 +34,7 @@ export const listSpots = (db: Db): Promise<CarSpot[]> => db.selectFrom('cars')
   .orderBy('plateKey')
   .execute()
 
-export const listAll = (db: Db): Promise<CarRow[]> => db.selectFrom('cars').selectAll().execute()
+export const listAll = (db: Db): Promise<KnownCar[]> => db.selectFrom('cars').select(KNOWN).execute()
 
 /** Another car that has this one's plate or its telematics unit. */
 export const findRival = (db: Db, car: PapersRow): Promise<CarRow | undefined> => db.selectFrom('cars')
@@ -44,12 +47,16 @@ export const findRival = (db: Db, car: PapersRow): Promise<CarRow | undefined> =
 export const lockPapers = (db: Db): Promise<unknown> => sql`SELECT pg_advisory_xact_lock(hashtext('car papers'))`.execute(db)
 
 /** In the order of their ids, as telemetry takes them. */
-export const lockCars = (db: Db, ids: string[]): Promise<CarRow[]> =>
-  db.selectFrom('cars').selectAll().where('id', '=', sql<string>`ANY(${ids})`).orderBy('id').forUpdate().execute()
+export const lockCars = (db: Db, ids: string[]): Promise<Pick<CarRow, 'id' | 'telematicsId' | 'state'>[]> =>
+  db.selectFrom('cars').select(['id', 'telematicsId', 'state']).where('id', '=', sql<string>`ANY(${ids})`).orderBy('id').forUpdate().execute()
 
 /** Adds the cars that are new. Of the others it changes only the papers. */
 export const savePapers = (db: Db, cars: PapersRow[]): Promise<unknown> => db.insertInto('cars')
-  .values(cars)
+  .columns(['id', ...PAPERS, 'lat', 'lng', 'updatedAt'])
+  .expression(sql`SELECT * FROM json_to_recordset(${JSON.stringify(cars)}) AS filed(
+    id text, plate text, "plateKey" text, model text, class text, body text, "telematicsId" text, "fullRangeKm" integer, "fuelPinSealed" text,
+    lat float8, lng float8, "updatedAt" timestamptz
+  )`)
   .onConflict((conflict) => conflict.column('id').doUpdateSet(({ ref }) =>
     Object.fromEntries(PAPERS.map((column) => [column, ref(`excluded.${column}`)]))))
   .execute()

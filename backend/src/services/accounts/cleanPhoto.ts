@@ -9,6 +9,7 @@ const MAX_MEGAPIXELS = 52
 
 /** Node has four threads for sharp, gzip, files and name lookups together. Photos get one, and so one core. */
 const inTurn = pLimit(1)
+sharp.concurrency(1)
 // No upload is read twice.
 sharp.cache(false)
 

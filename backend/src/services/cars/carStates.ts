@@ -2,7 +2,7 @@ import { idleStateOf } from '@hvilina/rules'
 import type { TrackedCar } from '../../models/fleet/tables'
 import type { Tx } from '../context'
 
-export const isRented = ({ state }: TrackedCar): boolean => state === 'booked' || state === 'in_trip'
+export const isRented = ({ state }: Pick<TrackedCar, 'state'>): boolean => state === 'booked' || state === 'in_trip'
 
 export const forgetOpenUnlock = (car: TrackedCar): void => {
   car.openUnlock = null

@@ -23,7 +23,7 @@ const toFleetCar = (car: CarRow): FleetCar => fleetCarSchema.parse({
 } satisfies FleetCar)
 
 /** A new car stands in the capital's centre until it reports. */
-export const toPapersRow = (ctx: Context, { fuelPin, ...papers }: CarPapers, known?: CarRow): fleetModel.PapersRow => ({
+export const toPapersRow = (ctx: Context, { fuelPin, ...papers }: CarPapers, known?: fleetModel.KnownCar): fleetModel.PapersRow => ({
   ...papers,
   ...ctx.config.country.centre,
   id: known?.id ?? newId(),

@@ -1,13 +1,14 @@
 import { polygonsOf } from '@hvilina/rules'
-import type { Operator, Zone, ZoneDraft, ZoneFile, ZoneImport } from '@hvilina/types'
+import type { Language, Operator, Zone, ZoneDraft, ZoneFile, ZoneImport } from '@hvilina/types'
 import * as catalogueModel from '../../models/fleet/catalogueModel'
 import * as zoneModel from '../../models/upkeep/zoneModel'
 import AppError, { orNotFound } from '../../utils/AppError'
 import newId from '../../utils/newId'
+import handOff from '../chores/handOff'
 import type { Context } from '../context'
 import publish from '../staff/publish'
 import { checkPlace } from './geo/checkPlace'
-import { checkCornerCount, soundZone } from './geo/soundZone'
+import { checkCornerCount } from './geo/soundZone'
 import { writeZoneFile } from './geo/zoneFile'
 
 /** No change may leave running trips with nowhere to end. */
@@ -25,7 +26,7 @@ const changeZones: typeof publish = (ctx, operator, change) => publish(ctx, oper
 export const save = async (ctx: Context, operator: Operator, draft: ZoneDraft, reason: string, id?: string): Promise<Zone> => {
   checkCornerCount([draft])
   checkPlace(polygonsOf(draft.polygon).flat(2), ctx.config.country.centre)
-  const zone = { ...await soundZone(draft), id: id ?? newId() }
+  const zone = { ...await handOff(ctx, 'soundZone', draft), id: id ?? newId() }
   await changeZones(ctx, operator, async ({ db }) => {
     await (id ? zoneModel.update(db, zone).then(orNotFound) : zoneModel.insert(db, [zone]))
     return { action: id ? 'zone.edit' : 'zone.add', reason, details: { name: zone.name } }
@@ -39,7 +40,10 @@ export const remove = (ctx: Context, operator: Operator, id: string, reason: str
     return { action: 'zone.delete', reason, details: { name } }
   })
 
-/** Stores the zones that `readZoneFile` found: beside the others, or in place of all zones of their kinds. */
+export const preview = (ctx: Context, file: Buffer, language: Language): Promise<ZoneFile> =>
+  handOff(ctx, 'readZoneFile', file, language, ctx.config.country)
+
+/** Stores the zones that `preview` found: beside the others, or in place of all zones of their kinds. */
 export const importAll = (ctx: Context, operator: Operator, file: ZoneFile, { kind, mode, reason }: ZoneImport): Promise<void> =>
   changeZones(ctx, operator, async ({ db }) => {
     const zones = file.zones.map((zone) => ({ ...zone, kind: zone.kind ?? kind, id: newId() }))

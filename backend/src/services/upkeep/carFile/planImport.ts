@@ -1,7 +1,7 @@
 import { plateKey } from '@hvilina/format'
 import type { CarImport, CarPapers, ImportEffect } from '@hvilina/types'
 import type { Voice } from '../../../lang/i18n'
-import type { CarRow } from '../../../models/fleet/tables'
+import type { KnownCar } from '../../../models/upkeep/fleetModel'
 import inTurns from '../../../utils/inTurns'
 import type { Vault } from '../../../utils/vault'
 import { isRented } from '../../cars/carStates'
@@ -12,7 +12,7 @@ interface ImportStep {
   row: number
   effect: ImportEffect
   papers: CarPapers
-  known: CarRow | undefined
+  known: KnownCar | undefined
 }
 
 export interface ImportPlan {
@@ -22,7 +22,7 @@ export interface ImportPlan {
 
 const COMPARED = ['model', 'class', 'body', 'telematicsId', 'fullRangeKm'] as const
 
-const effectOf = (papers: CarPapers, known: CarRow | undefined, vault: Vault): ImportEffect => {
+const effectOf = (papers: CarPapers, known: KnownCar | undefined, vault: Vault): ImportEffect => {
   if (!known) {
     return 'added'
   }
@@ -34,11 +34,11 @@ const effectOf = (papers: CarPapers, known: CarRow | undefined, vault: Vault): I
 }
 
 /** Commands must reach the unit that a rental began with. */
-export const swapsUnitMidRental = (known: CarRow, { telematicsId }: FiledPapers): boolean =>
-  known.telematicsId !== telematicsId && isRented(known)
+export const swapsUnitMidRental = (known: Pick<KnownCar, 'telematicsId' | 'state'>, filed: Pick<CarPapers, 'telematicsId'>): boolean =>
+  known.telematicsId !== filed.telematicsId && isRented(known)
 
 /** Holds the rows of a file against each other and against the fleet on record. */
-export const planImport = async (rows: TableRow[], fleet: CarRow[], vault: Vault, voice: Voice): Promise<ImportPlan> => {
+export const planImport = async (rows: TableRow[], fleet: KnownCar[], vault: Vault, voice: Voice): Promise<ImportPlan> => {
   const byPlate = new Map(fleet.map((car) => [car.plateKey, car]))
   const byUnit = new Map(fleet.map((car) => [car.telematicsId, car]))
   const plateRows = new Map<string, number>()
@@ -50,7 +50,7 @@ export const planImport = async (rows: TableRow[], fleet: CarRow[], vault: Vault
     return earlier ? voice.say('carFile.fault.repeated', { value, row: earlier }) : undefined
   }
 
-  const clashesOf = (papers: FiledPapers, known: CarRow | undefined, row: number): string[] => {
+  const clashesOf = (papers: FiledPapers, known: KnownCar | undefined, row: number): string[] => {
     const fitted = byUnit.get(papers.telematicsId)
     return [
       repeatOf(plateRows, plateKey(papers.plate), papers.plate, row),

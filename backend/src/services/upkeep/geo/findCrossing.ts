@@ -1,7 +1,6 @@
 import type { Position } from '@hvilina/types'
 import Flatbush from 'flatbush'
 import { orient2d } from 'robust-predicates'
-import inTurns from '../../../utils/inTurns'
 
 interface Edge {
   from: Position
@@ -37,13 +36,13 @@ const meetingPoint = (edge: Edge, { from, to }: Edge): Position => {
  * A point where the closed rings of one polygon cross, or null. Each edge is compared only with those whose boxes meet its own,
  * so a real outline takes about n log n steps.
  */
-export const findCrossing = async (rings: Position[][]): Promise<Position | null> => {
+export const findCrossing = (rings: Position[][]): Position | null => {
   const edges = rings.flatMap(edgesOf)
   const boxes = new Flatbush(edges.length)
   edges.forEach((edge) => boxes.add(...boxOf(edge)))
   boxes.finish()
 
-  for await (const [index, edge] of inTurns(edges.entries())) {
+  for (const [index, edge] of edges.entries()) {
     const [clashing] = boxes.search(...boxOf(edge), (other) => other > index && clash(edge, edges[other] as Edge))
     if (clashing !== undefined) {
       return meetingPoint(edge, edges[clashing] as Edge)

@@ -84,7 +84,7 @@ export const toGeoDocument = (json: unknown, capital: Point): GeoDocument => {
   return { features, attribution: attribution || copyright || null }
 }
 
-export const parseJsonFile = (file: Buffer): unknown => {
+export const parseJsonFile = (file: Uint8Array): unknown => {
   const text = decodeFile(file)
   try {
     return JSON.parse(text)

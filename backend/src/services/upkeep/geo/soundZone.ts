@@ -17,7 +17,7 @@ const isFlat = ([first, second, ...rest]: Position[]): boolean =>
   !first || !second || rest.every((corner) => orient2d(...first, ...second, ...corner) === 0)
 
 /** The zone as it is stored: rings closed and wound as RFC 7946 asks. Refuses an outline that has no clear inside. */
-export const soundZone = async <Zone extends Outlined>(zone: Zone): Promise<Zone> => {
+export const soundZone = <Zone extends Outlined>(zone: Zone): Zone => {
   const { name, polygon } = zone
   const polygons = polygonsOf(polygon).map((rings) => rings.map(tidyRing))
   const [first, ...others] = polygons
@@ -25,7 +25,7 @@ export const soundZone = async <Zone extends Outlined>(zone: Zone): Promise<Zone
     throw new AppError('zone_flat', { name })
   }
   for (const rings of polygons) {
-    const crossing = await findCrossing(rings)
+    const crossing = findCrossing(rings)
     if (crossing) {
       const [lng, lat] = crossing.map((degrees) => Number(degrees.toFixed(5)))
       throw new AppError('zone_crosses_itself', { name, lat, lng })

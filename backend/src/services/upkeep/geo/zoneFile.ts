@@ -13,7 +13,7 @@ const kindOf = (feature: GeoFeature, name: string): ZoneKind | null => {
   return kind
 }
 
-export const readZoneFile = async (file: Buffer, capital: Point, voice: Voice): Promise<ZoneFile> => {
+export const readZoneFile = (file: Uint8Array, capital: Point, voice: Voice): ZoneFile => {
   const { features } = toGeoDocument(parseJsonFile(file), capital)
   const drafts = features.flatMap((feature, index) => {
     const polygon = feature.shape
@@ -24,7 +24,7 @@ export const readZoneFile = async (file: Buffer, capital: Point, voice: Voice): 
     throw new AppError('no_areas')
   }
   checkCornerCount(drafts)
-  return { zones: await Promise.all(drafts.map(soundZone)), skipped: features.length - drafts.length }
+  return { zones: drafts.map(soundZone), skipped: features.length - drafts.length }
 }
 
 export const writeZoneFile = (zones: Zone[]): string => JSON.stringify({

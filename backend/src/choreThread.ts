@@ -1,0 +1,2 @@
+// The entry of the release's worker thread.
+export { default } from './services/chores/doChore'
