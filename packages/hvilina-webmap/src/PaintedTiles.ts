@@ -1,8 +1,8 @@
 import L from 'leaflet'
 
 const TILE_PX = 256
-/** Tiles seldom lie on whole screen pixels, and without some to spare they blur. */
-const LEAST_DENSITY = 1.5
+/** So many rows and columns beyond the view stay painted, for a pan that comes back. */
+const KEPT_TILES = 3
 /** Once painting has taken this much of a frame, the other tiles wait for the next. */
 const FRAME_BUDGET_MS = 6
 
@@ -29,11 +29,12 @@ export default abstract class PaintedTiles extends L.GridLayer {
   private frame = 0
 
   constructor(options: L.GridLayerOptions) {
-    super({ ...options, tileSize: TILE_PX, updateWhenIdle: false, updateWhenZooming: false })
+    super({ ...options, tileSize: TILE_PX, keepBuffer: KEPT_TILES, updateWhenIdle: false, updateWhenZooming: false })
     this.on('tileunload', ({ tile }) => [this.places, this.stale].forEach((tiles) => tiles.delete(tile)))
   }
 
-  protected abstract paint(sheet: Sheet): void
+  /** Says whether anything lies on the tile. A blank one is hidden, since each one shown costs time in every frame. */
+  protected abstract paint(sheet: Sheet): boolean
 
   override getEvents(): Record<string, L.LeafletEventHandlerFn> {
     return { ...super.getEvents?.(), zoomend: () => this.repaint() }
@@ -46,7 +47,9 @@ export default abstract class PaintedTiles extends L.GridLayer {
   }
 
   protected override createTile(coords: L.Coords): HTMLElement {
-    const tile = document.createElement('canvas')
+    const tile = Object.assign(document.createElement('canvas'), { hidden: true })
+    // A tile has a pixel for each of the screen's but seldom lies on whole ones, so smoothing would only blur it, and slowly.
+    tile.style.imageRendering = 'pixelated'
     this.places.set(tile, coords)
     this.stale.set(tile, coords)
     this.paintSoon()
@@ -69,7 +72,7 @@ export default abstract class PaintedTiles extends L.GridLayer {
 
   private paintTile(tile: HTMLCanvasElement, coords: L.Coords): void {
     const stretch = 2 ** (this._map.getZoom() - Math.round(this._map.getZoom()))
-    const size = Math.round(TILE_PX * stretch * Math.max(LEAST_DENSITY, devicePixelRatio))
+    const size = Math.round(TILE_PX * stretch * devicePixelRatio)
     const context = new OffscreenCanvas(size, size).getContext('2d') as OffscreenCanvasRenderingContext2D
     const origin = coords.multiplyBy(TILE_PX)
     const scale = 2 ** coords.z
@@ -77,8 +80,8 @@ export default abstract class PaintedTiles extends L.GridLayer {
     const viewWith = (marginPx: number): L.Bounds => L.bounds(corner(-marginPx), corner(TILE_PX + marginPx))
 
     context.scale(size / TILE_PX, size / TILE_PX)
-    this.paint({ context, origin, scale, zoom: coords.z, stretch, viewWith })
-    Object.assign(tile, { width: size, height: size })
+    const hidden = !this.paint({ context, origin, scale, zoom: coords.z, stretch, viewWith })
+    Object.assign(tile, { width: size, height: size, hidden })
     tile.getContext('bitmaprenderer')?.transferFromImageBitmap(context.canvas.transferToImageBitmap())
   }
 }

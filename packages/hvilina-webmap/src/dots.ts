@@ -51,7 +51,7 @@ export class Dots<Dot extends Point> extends PaintedTiles {
     return { ...super.getEvents(), ...own as Record<string, L.LeafletEventHandlerFn> }
   }
 
-  protected override paint({ context, origin, scale, zoom, stretch, viewWith }: Sheet): void {
+  protected override paint({ context, origin, scale, zoom, stretch, viewWith }: Sheet): boolean {
     const radius = radiusAt(zoom) / stretch
     const disc = ({ x, y }: L.Point, share: number, colour: string): void => {
       context.fillStyle = colour
@@ -59,10 +59,12 @@ export class Dots<Dot extends Point> extends PaintedTiles {
       context.arc(x * scale - origin.x, y * scale - origin.y, radius * share, 0, 2 * Math.PI)
       context.fill()
     }
-    for (const { dot, at } of this.dotsIn(viewWith(radius))) {
+    const dots = this.dotsIn(viewWith(radius))
+    for (const { dot, at } of dots) {
       disc(at, 1, palettes[this.style.scheme].surface)
       disc(at, 0.75, this.style.colourOf(dot))
     }
+    return dots.length > 0
   }
 
   private dotsIn(view: L.Bounds): Projected<Dot>[] {

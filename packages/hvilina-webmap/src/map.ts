@@ -21,6 +21,8 @@ export const createMap = (container: HTMLElement, { centre, zoom, interactive = 
     maxZoom: 19,
     zoomSnap: 0.25,
     zoomControl: false,
+    // Fading restyles every new tile in every frame of a pan.
+    fadeAnimation: false,
     renderer: L.svg({ padding: 0.5 }),
     dragging: interactive,
     keyboard: interactive,

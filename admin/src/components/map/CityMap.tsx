@@ -50,6 +50,8 @@ const CityMap = ({ label, onPick, sx, children }: CityMapProps): ReactNode => {
 
 const look = {
   '.leaflet-container': { position: 'absolute', inset: 0, bgcolor: mapColours.light.land, outlineOffset: -2 },
+  // MUI has every element inherit this, and the browser then works out the panes' styles again in each frame of a pan.
+  '.leaflet-container *': { boxSizing: 'border-box' },
   '&& .leaflet-bar': { m: 1.75, border: 0, borderRadius: 3, overflow: 'hidden', boxShadow: FLOATING_SHADOW },
   '&& .leaflet-bar a': { width: 34, height: 34, font: 'inherit', fontSize: 20, lineHeight: '32px', borderColor: colours.line },
   '.leaflet-tooltip': { px: 1, py: 0.5, border: 0, borderRadius: 2, color: colours.text, fontWeight: 700, boxShadow: FLOATING_SHADOW },

@@ -31,13 +31,15 @@ export default class CityTiles extends PaintedTiles {
     super({ ...options, pane: 'city' })
   }
 
-  protected override paint(sheet: Sheet): void {
+  protected override paint(sheet: Sheet): boolean {
     const { context, zoom, viewWith } = sheet
     const view = viewWith(REACH_PX)
     Object.assign(context, { lineCap: 'round', lineJoin: 'round', textAlign: 'center', font: '11px "Manrope Variable", sans-serif' })
 
-    for (const [pen, figures] of this.figures) {
-      const visible = zoom < pen.fromZoom ? [] : figures.filter(({ bounds }) => view.intersects(bounds))
+    const strokes = [...this.figures]
+      .map(([pen, figures]) => ({ pen, visible: zoom < pen.fromZoom ? [] : figures.filter(({ bounds }) => view.intersects(bounds)) }))
+      .filter(({ visible }) => visible.length > 0)
+    for (const { pen, visible } of strokes) {
       const ofForm = (form: Figure['form']): Figure[] => visible.filter((figure) => figure.form === form)
       const colour = this.colours[pen.colour]
       Object.assign(context, { fillStyle: colour, strokeStyle: colour, lineWidth: widthAt(pen, zoom) })
@@ -50,5 +52,6 @@ export default class CityTiles extends PaintedTiles {
       context.stroke()
       ofForm('point').forEach((point) => paintPoint(sheet, point, this.colours))
     }
+    return strokes.length > 0
   }
 }
