@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely'
 import type { Db, Tables } from '../database'
+import { deleteExpired } from '../expiry'
 import type { NoticeRow, UserRow } from './tables'
 
 export const insert = (db: Db, notice: Insertable<Tables['notices']>): Promise<unknown> => db.insertInto('notices').values(notice).execute()
@@ -40,4 +41,4 @@ export const claimTexts = (db: Db, now: Date, retryAt: Date, limit: number): Pro
 export const closeText = (db: Db, id: number): Promise<unknown> =>
   db.updateTable('notices').set({ smsDueAt: null }).where('id', '=', id).execute()
 
-export const removeOlder = (db: Db, than: Date): Promise<unknown> => db.deleteFrom('notices').where('createdAt', '<', than).execute()
+export const removeOlder = (db: Db, before: Date): Promise<void> => deleteExpired(db, { table: 'notices', column: 'createdAt', before })

@@ -1,4 +1,6 @@
+import { sql } from 'kysely'
 import type { Db } from '../database'
+import { changeExpired } from '../expiry'
 import type { DocumentKind } from './tables'
 
 /** The photo has no user if the account is gone by now. */
@@ -31,8 +33,9 @@ export const attach = async (db: Db, userId: string, ids: string[]): Promise<boo
   return Number(numUpdatedRows) === ids.length
 }
 
-export const disownUnused = (db: Db, takenBefore: Date): Promise<unknown> =>
-  db.updateTable('photos').set({ userId: null }).where((eb) => eb.not(eb.ref('attached'))).where('createdAt', '<', takenBefore).execute()
+export const disownUnused = (db: Db, takenBefore: Date): Promise<void> => changeExpired(db, sql`UPDATE photos SET user_id = NULL`, {
+  table: 'photos', column: 'createdAt', before: takenBefore, only: sql`NOT attached AND user_id IS NOT NULL`,
+})
 
 export const listOwnerless = (db: Db, limit: number): Promise<{ id: string }[]> =>
   db.selectFrom('photos').select('id').where('userId', 'is', null).limit(limit).execute()

@@ -1,5 +1,6 @@
 import type { UserStatus } from '@hvilina/types'
 import type { Db, Tables } from '../database'
+import { deleteExpired } from '../expiry'
 import { prepareRow } from '../prepared'
 
 type SessionRow = Tables['sessions']
@@ -33,4 +34,4 @@ export const removeOthers = (db: Db, { id, sessionId }: Driver): Promise<unknown
 
 export const removeAllOf = (db: Db, userId: string): Promise<unknown> => db.deleteFrom('sessions').where('userId', '=', userId).execute()
 
-export const removeExpired = (db: Db, now: Date): Promise<unknown> => db.deleteFrom('sessions').where('expiresAt', '<=', now).execute()
+export const removeExpired = (db: Db, now: Date): Promise<void> => deleteExpired(db, { table: 'sessions', column: 'expiresAt', before: now })

@@ -1,5 +1,6 @@
 import { type Insertable, sql } from 'kysely'
 import type { Db, Tables } from '../database'
+import { deleteExpired } from '../expiry'
 import type { CarRow } from '../fleet/tables'
 import { prepareOne, prepareRow } from '../prepared'
 import { rowReader, wholeRow } from '../wholeRow'
@@ -66,4 +67,4 @@ export const isSuperseded = async (db: Db, { id, carId }: CommandRow): Promise<b
 export const listOverdue = (db: Db): Promise<CommandRow[]> =>
   db.selectFrom('commands').selectAll().where('status', '=', 'sent').where('givesUpAt', '<=', new Date()).execute()
 
-export const removeOlder = (db: Db, before: Date): Promise<unknown> => db.deleteFrom('commands').where('createdAt', '<', before).execute()
+export const removeOlder = (db: Db, before: Date): Promise<void> => deleteExpired(db, { table: 'commands', column: 'createdAt', before })

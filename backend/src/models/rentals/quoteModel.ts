@@ -1,4 +1,5 @@
 import type { Db, Tables } from '../database'
+import { deleteExpired } from '../expiry'
 
 type QuoteRow = Tables['quotes']
 
@@ -7,4 +8,4 @@ export const insert = (db: Db, quote: QuoteRow): Promise<unknown> => db.insertIn
 export const findValid = (db: Db, by: Pick<QuoteRow, 'id' | 'userId' | 'carId' | 'tariffId'>, now: Date): Promise<QuoteRow | undefined> =>
   db.selectFrom('quotes').selectAll().where((where) => where.and(by)).where('expiresAt', '>=', now).executeTakeFirst()
 
-export const removeExpired = (db: Db, now: Date): Promise<unknown> => db.deleteFrom('quotes').where('expiresAt', '<', now).execute()
+export const removeExpired = (db: Db, now: Date): Promise<void> => deleteExpired(db, { table: 'quotes', column: 'expiresAt', before: now })

@@ -1,6 +1,7 @@
 import type { Point } from '@hvilina/types'
 import { sql } from 'kysely'
 import type { Db } from '../database'
+import { deleteExpired } from '../expiry'
 
 const SHOWN_POINTS = 1000
 
@@ -23,4 +24,4 @@ export const list = async (db: Db, rentalId: string): Promise<Point[]> => (await
 export const findLast = (db: Db, rentalId: string): Promise<Point & { at: Date } | undefined> =>
   db.selectFrom('trackPoints').select(['lat', 'lng', 'at']).where('rentalId', '=', rentalId).orderBy('seq', 'desc').limit(1).executeTakeFirst()
 
-export const removeOlder = (db: Db, before: Date): Promise<unknown> => db.deleteFrom('trackPoints').where('at', '<', before).execute()
+export const removeOlder = (db: Db, before: Date): Promise<void> => deleteExpired(db, { table: 'trackPoints', column: 'at', before })

@@ -50,12 +50,12 @@ export const readAsStaff = async (ctx: Context, role: Role, id: string): Promise
 
 /** A row goes only after its file has, so a store that is down is swept again later. */
 export const sweepOwnerless = async (ctx: Context): Promise<void> => {
-  const photos = await photoModel.listOwnerless(ctx.db, SWEEP_SIZE)
-  for (const { id } of photos) {
-    await ctx.photos.remove(id)
-    await photoModel.remove(ctx.db, id)
-  }
-  if (photos.length === SWEEP_SIZE) {
-    await sweepOwnerless(ctx)
-  }
+  let photos: { id: string }[]
+  do {
+    photos = await photoModel.listOwnerless(ctx.db, SWEEP_SIZE)
+    for (const { id } of photos) {
+      await ctx.photos.remove(id)
+      await photoModel.remove(ctx.db, id)
+    }
+  } while (photos.length === SWEEP_SIZE)
 }

@@ -20,12 +20,14 @@ const send = async (ctx: Context, text: noticeModel.DueText): Promise<void> => {
 
 /** Texts the notices that can't wait. One that the gateway does not take is tried again until it is stale. */
 export const sendDue = async (ctx: Context): Promise<void> => {
-  const now = ctx.clock.now()
-  const texts = await noticeModel.claimTexts(ctx.db, now, addMinutes(now, RETRY_MIN), BATCH_SIZE)
-  const failure = (await Promise.allSettled(texts.map((text) => send(ctx, text)))).find((result) => result.status === 'rejected')
-  if (failure) {
-    ctx.log.warn('A notice could not be texted, and stays in the outbox', { error: failure.reason })
-  } else if (texts.length === BATCH_SIZE) {
-    await sendDue(ctx)
-  }
+  let texts: noticeModel.DueText[]
+  do {
+    const now = ctx.clock.now()
+    texts = await noticeModel.claimTexts(ctx.db, now, addMinutes(now, RETRY_MIN), BATCH_SIZE)
+    const failure = (await Promise.allSettled(texts.map((text) => send(ctx, text)))).find((result) => result.status === 'rejected')
+    if (failure) {
+      ctx.log.warn('A notice could not be texted, and stays in the outbox', { error: failure.reason })
+      return
+    }
+  } while (texts.length === BATCH_SIZE)
 }
