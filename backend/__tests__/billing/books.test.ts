@@ -211,12 +211,12 @@ describe('reconcile', () => {
       UPDATE rentals SET pass_minutes = 1, pass_min_used = 1 WHERE id = '${id}';
       UPDATE charges SET billed = billed + 1, captured = captured + 1 WHERE id = '${chargeId}';
       UPDATE passes SET minutes_left = 29 WHERE id = '${pass.id}';
-      UPDATE users SET bonus_balance = 7 WHERE id = '${driver.id}';
+      UPDATE users SET bonus_balance = 7, debt = 7 WHERE id = '${driver.id}';
       UPDATE receipt_counter SET last_number = last_number + 1;
       UPDATE local_provider.book SET key = 'stray' WHERE key = '${key}'
     `).execute(world.db)
 
-    expect((await moneyFaults(world.ctx)).map((fault) => fault.replace(/ \{.*/, ''))).toEqual([
+    expect((await moneyFaults(world.ctx)).map((fault) => fault.replace(/ \{.*/, '')).sort()).toEqual([
       `Rental ${id}: its cost differs from the price of its events`,
       `Charge ${chargeId}: its sums differ from its movements`,
       `Charge ${chargeId}: "billed" differs from its receipt`,
@@ -225,9 +225,11 @@ describe('reconcile', () => {
       `Rental ${id}: its Pass minutes differ from what the Passes gave`,
       `Pass ${pass.id}: its minutes differ from its uses`,
       `User ${driver.id}: the bonus balance differs from its entries`,
+      `User ${driver.id}: the debt differs from the charges`,
+      'Debt total: it differs from the charges',
       `Receipt ${Number(receiptNumber) + 1}: the run of numbers has a gap here`,
       'Payment stray: the provider\'s book says otherwise',
       `Payment ${key}: the provider's book does not have it`,
-    ])
+    ].sort())
   })
 })

@@ -1,5 +1,5 @@
 import { wallTime } from '@hvilina/format'
-import { auditApi, driverApi, officeRentalApi, paymentsApi, searchApi } from '@hvilina/types'
+import { accountApi, auditApi, correctionApi, disputeApi, driverApi, officeDisputeApi, officeRentalApi, paymentsApi, searchApi } from '@hvilina/types'
 import { sql } from 'kysely'
 import { newOperator } from '@hvilina/test/support/operators'
 import { finishTrip } from '@hvilina/test/support/rides'
@@ -48,9 +48,10 @@ describe('the search box', () => {
   })
 })
 
-describe('among 3,000 namesakes', () => {
+describe('among 5,500 drivers with one initial, of whom 600 are namesakes', () => {
   beforeAll(() => sql`
-    INSERT INTO users (id, phone, full_name, created_at) SELECT n, '+37525' || n || '000', 'Пётр ' || n, now() FROM generate_series(1, 3000) n;
+    INSERT INTO users (id, phone, full_name, created_at)
+    SELECT n, '+37525' || n || '000', CASE WHEN n <= 600 THEN 'Пётр ' || n ELSE 'П' END, now() FROM generate_series(1, 5500) n;
     SELECT gin_clean_pending_list('users_by_name');
     ANALYZE users`.execute(world.db))
 
@@ -58,13 +59,42 @@ describe('among 3,000 namesakes', () => {
     expect(JSON.stringify(await world.db.selectFrom('users').select('id').where(matchesDriver(text, 'BY')).explain())).toContain(index)
   })
 
-  test('a list finds a driver\'s rows alike by the common name and by the rare one, and nobody else\'s', async () => {
-    await finishTrip(world)
-    for (const driver of ['петр', 'іван']) {
-      expect((await admin.ok(officeRentalApi.list, { query: { driver } })).items).toMatchObject([{ id: trip.id }])
-      expect((await admin.ok(paymentsApi.charges, { query: { driver } })).items).toMatchObject([{ rentalId: trip.id }])
-      expect((await admin.ok(driverApi.list, { query: { search: driver, sort: 'fullName' } })).items[0].id).toBe(trip.driver.id)
+  test('a list finds a driver\'s rows alike by the initial, the common name and the rare one, and nobody else\'s', async () => {
+    for (const { driver, params, rental: { payment } } of [trip, await finishTrip(world)]) {
+      const body = { repricing: { by: 'amount', newTotal: 400 }, seenTotal: 600, reason: 'Our fault' }
+      await admin.ok(correctionApi.correct, { params: { id: payment.chargeId }, body })
+      await driver.ok(disputeApi.open, { params, body: { text: 'Still too much' } })
     }
+    for (const driver of ['п', 'петр', 'іван', 'петр і']) {
+      expect((await admin.ok(officeRentalApi.list, { query: { driver } })).items).toMatchObject([{ id: trip.id }])
+      for (const list of [paymentsApi.charges, paymentsApi.refunds, officeDisputeApi.list]) {
+        expect((await admin.ok(list, { query: { driver } })).items).toMatchObject([{ rentalId: trip.id }])
+      }
+    }
+  })
+
+  test.each([['петр 1', 'asc'], ['петр 2', 'desc'], ['7000', 'asc']])('"%s" pages %s by name through all who match', async (search, order) => {
+    const found = []
+    for (let cursor; cursor !== null;) {
+      const { items, next } = await admin.ok(driverApi.list, { query: { search, sort: 'fullName', order, cursor } })
+      found.push(...items)
+      cursor = next
+    }
+    expect(found.length).toBeGreaterThan(100)
+    expect(found).toMatchObject(
+      await world.db.selectFrom('users').select('id').where(matchesDriver(search, 'BY')).orderBy('fullName', order).orderBy('id', order).execute(),
+    )
+  })
+
+  test('the beginnings of a name follow it when it changes, and go with the account', async () => {
+    const { id, ok } = await world.newDriver({ fullName: 'Ян Яр' })
+    const beginnings = async () =>
+      (await world.db.selectFrom('nameBeginnings').selectAll().where('userId', '=', id).orderBy('beginning').execute()).map(({ beginning }) => beginning)
+    expect(await beginnings()).toEqual(['я', 'ян', 'яр'])
+    await world.db.updateTable('users').set({ fullName: 'Al Ёж' }).where('id', '=', id).execute()
+    expect(await beginnings()).toEqual(['a', 'al', 'е', 'еж'])
+    await ok(accountApi.remove)
+    expect(await beginnings()).toEqual([])
   })
 })
 

@@ -1,13 +1,16 @@
 import { Writable } from 'node:stream'
-import { givePass } from '@hvilina/dev/stack/testDrivers'
+import { givePass, linkTestCard } from '@hvilina/dev/stack/testDrivers'
 import { wallTime } from '@hvilina/format'
+import { moneyFaults } from '@hvilina/test/support/money'
 import { newOperator } from '@hvilina/test/support/operators'
 import { finishTrip, startTrip } from '@hvilina/test/support/rides'
 import { until } from '@hvilina/test/support/until'
 import { useWorld } from '@hvilina/test/support/world'
-import { correctionApi, officeRentalApi, paymentsApi } from '@hvilina/types'
+import { correctionApi, driverApi, officeRentalApi, paymentsApi } from '@hvilina/types'
 import { parse } from 'csv-parse/sync'
 import { sql } from 'kysely'
+import * as DebtService from '../../src/services/billing/DebtService'
+import { inTransaction } from '../../src/services/context'
 import * as ExportService from '../../src/services/support/ExportService'
 
 const world = useWorld()
@@ -34,6 +37,38 @@ test('debt is added up by its age, and listed oldest first', async () => {
   expect(await itemsOf(paymentsApi.debts)).toMatchObject([{ rentalId: old.id, owed: 300 }, { rentalId: young.id, owed: 600 }])
   expect(await itemsOf(paymentsApi.debts, { age: 'week' })).toMatchObject([{ rentalId: young.id }])
   expect(await itemsOf(paymentsApi.charges, { status: 'debt', sort: 'billed' })).toMatchObject([{ billed: 600 }, { billed: 300 }])
+})
+
+test('the sums of debt equal the charges as debts arise together, grow old, are lowered, paid and written off', async () => {
+  const expectPlainSums = async () => {
+    const { rows } = await sql`
+      SELECT (ARRAY['week', 'month', 'quarter', 'older'])[width_bucket(extract(day FROM ${world.ctx.clock.now()} - created_at), '{0, 8, 31, 91}')] AS age,
+        sum(owed) AS owed, count(DISTINCT user_id) AS drivers
+      FROM charges WHERE status IN ('failed', 'debt') GROUP BY age`.execute(world.db)
+    expect(new Set(await admin.ok(paymentsApi.debtByAge))).toEqual(new Set(rows))
+    expect(await moneyFaults(world.ctx)).toEqual([])
+    return rows.map(({ age }) => age)
+  }
+  const trips = await Promise.all([1, 2, 3].map(async () => startTrip(world, { driver: await world.newDriver({ card: 'declined' }) })))
+  const [lowered, paid, forgiven] = trips
+  await world.advance({ minutes: 1 })
+  await Promise.all(trips.map(({ end }) => end()))
+  await expectPlainSums()
+
+  await world.advance({ days: 92 })
+  await Promise.all([lowered, paid].map(({ params }) => admin.ok(officeRentalApi.fine, { params, body: { amount: 2100, seenFines: 0, reason: 'Speeding' } })))
+  await world.backend.settle()
+  expect((await expectPlainSums()).sort()).toEqual(['older', 'week'])
+
+  const { chargeId, total } = (await lowered.read()).payment
+  await admin.ok(correctionApi.correct, { params: { id: chargeId }, body: { repricing: { by: 'amount', newTotal: 0 }, seenTotal: total, reason: 'Our fault' } })
+  await expectPlainSums()
+
+  await linkTestCard(world.backend, paid.driver.id, 'ok')
+  await inTransaction(world.ctx, (tx) => DebtService.writeOff(tx, forgiven.driver.id))
+  await expectPlainSums()
+  const debtors = await itemsOf(driverApi.list, { debt: 'open' })
+  expect(trips.map(({ driver }) => debtors.find(({ id }) => id === driver.id)?.debt)).toEqual([2100, undefined, undefined])
 })
 
 describe('a trip that was corrected and fined', () => {
@@ -88,6 +123,19 @@ describe('a trip that was corrected and fined', () => {
   })
 })
 
+test('a period\'s rows, cheapest first, are all of its rows and no others', async () => {
+  const ride = async (minutes) => (await finishTrip(world, { minutes })).id
+  await ride(0)
+  await world.advance({ days: 2 })
+  const query = { from: today(), order: 'asc' }
+  const [dear, free, alsoFree] = [await ride(2), await ride(0), await ride(0)]
+
+  expect((await itemsOf(officeRentalApi.list, { ...query, sort: 'costTotal' })).map(({ id }) => id)).toEqual([free, alsoFree, dear])
+  const first = await admin.ok(paymentsApi.charges, { query: { ...query, sort: 'billed', limit: 1 } })
+  expect(first.items).toMatchObject([{ rentalId: free }])
+  expect(await itemsOf(paymentsApi.charges, { ...query, sort: 'billed', cursor: first.next })).toMatchObject([{ rentalId: alsoFree }, { rentalId: dear }])
+})
+
 test('an export needs a whole period, the right way round', async () => {
   expect(await admin.refusal(paymentsApi.export, { query: { from: '2027-01-01' } })).toBe('400 invalid_input')
   expect(await admin.refusal(paymentsApi.export, { query: { from: '2027-01-02', to: '2027-01-01' } })).toBe('400 invalid_input')
@@ -98,7 +146,7 @@ test('exports that nobody reads hold no connection and no more than a batch, and
   const { rental } = await finishTrip(world)
   await sql`
     INSERT INTO movements (charge_id, kind, amount, created_at)
-    SELECT ${rental.payment.chargeId}, 'written_off', -n, ${world.ctx.clock.now()} FROM generate_series(1, 600) AS n
+    SELECT ${rental.payment.chargeId}, 'written_off', -n, ${world.ctx.clock.now()} FROM generate_series(1, 1500) AS n
   `.execute(world.db)
 
   const files = Array.from({ length: world.ctx.config.databasePoolSize + 1 }, () => {
@@ -116,6 +164,6 @@ test('exports that nobody reads hold no connection and no more than a batch, and
   stream.uncork()
   await Promise.all(files.map(({ done }) => done))
   const amounts = parse(Buffer.concat(chunks), { bom: true, columns: true }).map(({ Amount }) => Number(Amount))
-  expect(amounts).toEqual([6, 6, ...Array.from({ length: 600 }, (_, n) => -(n + 1) / 100)])
+  expect(amounts).toEqual([6, 6, ...Array.from({ length: 1500 }, (_, n) => -(n + 1) / 100)])
   expect(heldBytes).toBeLessThan(Buffer.concat(chunks).length / 2)
 })

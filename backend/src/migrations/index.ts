@@ -1,6 +1,7 @@
 import accounts from './accounts'
 import billing from './billing'
 import fleet from './fleet'
+import longHistory from './longHistory'
 import radar from './radar'
 import rentals from './rentals'
 import staff from './staff'
@@ -17,6 +18,7 @@ const migrations: Record<string, string> = {
   '006-upkeep': upkeep,
   '007-support': support,
   '008-radar': radar,
+  '009-long-history': longHistory,
 }
 
 export default migrations

@@ -73,8 +73,10 @@ export const billOf = (meter: Meter, now: number): Bill => {
 
   const lines = [...(happened(events, 'made_free') ? free : priced), waived].filter(({ quantity }) => quantity > 0)
   const quantityOf = (kind: BillLine['kind']): number => lines.find((candidate) => candidate.kind === kind)?.quantity ?? 0
+  const { driveMin, parkMin } = minutesIn(meter, trip)
   return {
-    ...minutesIn(meter, trip),
+    driveMin,
+    parkMin,
     waitPaidMin: quantityOf('wait_paid'),
     passMinUsed: quantityOf('pass'),
     lines,

@@ -1,11 +1,8 @@
 import type { ApplicantQuery, DriverQuery, DriverRow, Page } from '@hvilina/types'
 import { type NotNull, sql } from 'kysely'
-import { debtOf, IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
 import { listPage } from '../lists'
-import { matchesDriver } from '../staff/driverSearch'
-
-const LISTED = ['id', 'fullName', 'phone', 'status', 'bonusBalance', 'createdAt'] as const
+import { foundDrivers, matchesDriver } from '../staff/driverSearch'
 
 export const listApplicants = (db: Db, query: ApplicantQuery): Promise<Page<{ id: string, fullName: string, appliedAt: Date }>> => listPage(
   db.selectFrom('users').select(['id', 'fullName', 'appliedAt']).where('status', '=', 'pending')
@@ -19,18 +16,16 @@ export const countApplicants = (db: Db): Promise<{ count: number }> =>
 
 export const list = async (db: Db, query: DriverQuery, region: string): Promise<Page<Omit<DriverRow, 'createdAt'> & { createdAt: Date }>> => {
   const { search, status, debt } = query
-  const debtors = db.selectFrom('charges').select('userId').where(IN_DEBT)
-  const drivers = db
-    // In the order of names the matches stand together, and may come last, so there they are gathered first.
-    .with(
-      (cte) => (search && query.sort === 'fullName' ? cte('found').materialized() : cte('found')),
-      (named) => named.selectFrom('users').select(LISTED).where(search ? matchesDriver(search, region) : sql.lit(true)),
-    )
-    .selectFrom('found')
-    .select(({ ref }) => [...LISTED, debtOf(ref('found.id')).as('debt')])
+  const drivers = db.selectFrom('users')
+    .select(['id', 'fullName', 'phone', 'status', 'bonusBalance', 'createdAt', 'debt'])
     .where((eb) => eb.and({ status }))
-    .$if(debt === 'open', (found) => found.where('id', 'in', debtors))
-  return listPage(drivers, query, { createdAt: ['createdAt', 'id'], fullName: [sql`coalesce(full_name, '')`, 'id'] })
+    .$if(debt === 'open', (all) => all.where('debt', '>', 0))
+  if (search && query.sort === 'fullName') {
+    const found = drivers.innerJoin(foundDrivers(search, region).as('found'), (join) => join.onRef('userId', '=', 'id'))
+    return listPage(found, { ...query, sort: query.sort }, { fullName: ['sortName', 'userId'] })
+  }
+  const matching = search ? drivers.where(matchesDriver(search, region)) : drivers
+  return listPage(matching, query, { createdAt: ['createdAt', 'id'], fullName: [sql`coalesce(full_name, '')`, 'id'] })
 }
 
 export const countTrips = (db: Db, userId: string): Promise<{ count: number }> => db

@@ -1,5 +1,5 @@
 import type { Language, NoticeKind, NotificationSettings, UserStatus } from '@hvilina/types'
-import type { Generated, Selectable } from 'kysely'
+import type { Generated, GeneratedAlways, Selectable } from 'kysely'
 
 interface UsersTable {
   id: string
@@ -20,6 +20,9 @@ interface UsersTable {
   appliedAt: Date | null
   firstApprovedAt: Date | null
   bonusBalance: Generated<number>
+  /** The database keeps these two from the driver's charges. */
+  debt: GeneratedAlways<number>
+  oldestDebtAt: GeneratedAlways<Date | null>
   language: Generated<Language>
   notifications: Generated<NotificationSettings>
   createdAt: Date

@@ -2,7 +2,7 @@ import { LIMITS } from '@hvilina/rules'
 import { movementKindSchema } from '@hvilina/types'
 
 /** A rule of the books. Its query selects the rows that break it: `id`, and the figures that show how. */
-interface Invariant {
+export interface Invariant {
   subject: string
   fault: string
   query: string
@@ -10,6 +10,8 @@ interface Invariant {
 
 /** A charge has a column for each kind of movement. */
 const SUMS = movementKindSchema.options
+
+const DEBTS = 'charges WHERE status IN (\'failed\', \'debt\')'
 
 /** Holds one sum of every charge against another table. `totals` selects `charge_id` and `amount`, in any number of rows. */
 const backedBy = (sum: string, source: string, totals: string): Invariant => ({
@@ -87,6 +89,24 @@ export const OWN_INVARIANTS: Invariant[] = [
       SELECT coalesce(id, '(deleted)') AS id, bonus_balance, entries FROM users
       FULL JOIN (SELECT user_id, sum(amount) AS entries FROM bonus_entries GROUP BY user_id) totals ON user_id = id
       WHERE coalesce(bonus_balance, 0) <> coalesce(entries, 0)`,
+  },
+  {
+    subject: 'User',
+    fault: 'the debt differs from the charges',
+    query: `
+      SELECT id, debt, owed, oldest_debt_at, oldest_charge_at FROM users
+      LEFT JOIN (SELECT user_id, sum(owed) AS owed, min(created_at) AS oldest_charge_at FROM ${DEBTS} GROUP BY user_id) debts
+        ON user_id = id
+      WHERE debt <> coalesce(owed, 0) OR oldest_debt_at IS DISTINCT FROM oldest_charge_at`,
+  },
+  {
+    subject: 'Debt',
+    fault: 'it differs from the charges',
+    query: `
+      SELECT 'total' AS id, owed, drivers, charges_owed, debtors
+      FROM (SELECT coalesce(sum(owed), 0) AS charges_owed, count(DISTINCT user_id) AS debtors FROM ${DEBTS}) debts
+      LEFT JOIN debt_total ON true
+      WHERE (owed, drivers) IS DISTINCT FROM (charges_owed, debtors)`,
   },
   {
     subject: 'Receipt',

@@ -10,8 +10,8 @@ const BATCH_ROWS = 1000
 
 /** Reads a query through a cursor, so that memory stays flat however many rows it has. */
 export const forEachRow = async <Row>(db: Db, query: string, visit: (row: Row) => void): Promise<void> => {
-  // PostgreSQL plans a cursor for its first rows unless it is told that all will be read.
-  await sql.raw(`SET LOCAL cursor_tuple_fraction = 1; DECLARE reconciled NO SCROLL CURSOR FOR ${query}`).execute(db)
+  // PostgreSQL plans a cursor for its first rows unless it is told that all will be read. In its usual 4 MB, sums spill to disk.
+  await sql.raw(`SET LOCAL cursor_tuple_fraction = 1; SET LOCAL work_mem = '64MB'; DECLARE reconciled NO SCROLL CURSOR FOR ${query}`).execute(db)
   let rows: Row[]
   do {
     ({ rows } = await sql.raw<Row>(`FETCH ${BATCH_ROWS} FROM reconciled`).execute(db))

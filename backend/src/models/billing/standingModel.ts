@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely'
+import { sql, type SqlBool } from 'kysely'
 import type { Db } from '../database'
 import { prepareOne } from '../prepared'
 
@@ -10,11 +10,7 @@ interface Standing {
 /** A charge counts as debt from its first decline on. One that is only pending does not. */
 export const IN_DEBT = sql<SqlBool>`charges.status IN ('failed', 'debt')`
 
-/** A driver's debt, for use inside any query. */
-export const debtOf = (userId: string | Expression<string>): RawBuilder<number> =>
-  sql`(SELECT coalesce(sum(owed), 0) FROM charges WHERE charges.user_id = ${userId} AND ${IN_DEBT})`
-
 export const find: (db: Db, userId: string) => Promise<Standing> = prepareOne((db: Db, userId: string) => db.selectNoFrom([
-  debtOf(userId).as('debt'),
+  sql<number>`(SELECT coalesce(sum(owed), 0) FROM charges WHERE user_id = ${userId} AND ${IN_DEBT})`.as('debt'),
   sql<boolean>`EXISTS (SELECT FROM cards WHERE user_id = ${userId} AND is_default)`.as('hasCard'),
 ]))

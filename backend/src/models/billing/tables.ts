@@ -119,6 +119,8 @@ export interface BillingTables {
   /** Minutes that a credit note gave back are negative. */
   passUses: { id: GeneratedAlways<number>, passId: string, rentalId: string, minutes: number }
   charges: ChargesTable
+  /** One row, which the database keeps: all open debt, and how many drivers have any. */
+  debtTotal: { owed: GeneratedAlways<number>, drivers: GeneratedAlways<number> }
   receipts: ReceiptsTable
   receiptReasons: { number: number, userId: string, reason: string }
   movements: MovementsTable

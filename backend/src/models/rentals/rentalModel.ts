@@ -43,6 +43,7 @@ export const claimDue = (db: Db, now: Date, passedOver: string[]): Promise<{ id:
   .innerJoin('users', 'users.id', 'rentals.userId')
   .innerJoin('cars', 'cars.id', 'rentals.carId')
   .select('rentals.id')
+  .where('rentals.endedAt', 'is', null)
   .where('rentals.dueAt', '<=', now)
   .where('cars.commandInFlight', 'is', null)
   .$if(passedOver.length > 0, (query) => query.where('rentals.id', 'not in', passedOver))

@@ -1,7 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely'
 import type { UserRow } from '../accounts/tables'
 import type { Db } from '../database'
-import { findDriverIds } from './driverSearch'
+import { firstDrivers } from './driverSearch'
 
 const HITS = 6
 
@@ -11,10 +11,11 @@ interface RentalHit {
   bookedAt: Date
 }
 
-export const drivers = async (db: Db, typed: string, region: string): Promise<Pick<UserRow, 'id' | 'fullName' | 'phone'>[]> => db
+export const drivers = (db: Db, typed: string, region: string): Promise<Pick<UserRow, 'id' | 'fullName' | 'phone'>[]> => db
   .selectFrom('users')
   .select(['id', 'fullName', 'phone'])
-  .where('id', '=', sql<string>`ANY(${await findDriverIds(db, typed, region, HITS)})`)
+  .where(sql<SqlBool>`id IN ${firstDrivers(typed, region, HITS)}`)
+  .orderBy('fullName')
   .execute()
 
 /** Any part of a plate will do: a fleet is small enough to read through. */

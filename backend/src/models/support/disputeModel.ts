@@ -1,8 +1,8 @@
 import type { Country, DisputeQuery, DisputeRow, Page } from '@hvilina/types'
 import { type Insertable, sql } from 'kysely'
 import type { Db, Tables } from '../database'
-import { listPage, withinPeriod } from '../lists'
-import { namesDriver } from '../staff/driverSearch'
+import { fillPage, listPage, withinPeriod } from '../lists'
+import { driverFilter } from '../staff/driverSearch'
 import { renterIn } from './renters'
 import type { StoredDispute } from './tables'
 
@@ -34,17 +34,21 @@ export const countOpen = (db: Db): Promise<{ count: number }> =>
   db.selectFrom('disputes').select(db.fn.countAll<number>().as('count')).where('resolvedAt', 'is', null).executeTakeFirstOrThrow()
 
 export const list = async (db: Db, query: DisputeQuery, { region, timeZone }: Country): Promise<Page<DisputeRow>> => {
-  const disputes = db.selectFrom('disputes')
+  const drivers = await driverFilter(db, query.driver, region)
+  const matching = db.selectFrom('disputes')
+    .select('id as key')
+    .where('resolvedAt', query.status === 'open' ? 'is' : 'is not', null)
+    .where(withinPeriod('createdAt', query, timeZone))
+    .where(drivers.namedIn('userId'))
+  const rows = db.selectFrom('disputes')
     .innerJoin('rentals', 'rentals.id', 'disputes.rentalId')
     .leftJoin('charges', 'charges.id', 'disputes.chargeId')
     .leftJoin('receipts', 'receipts.number', 'disputes.creditNote')
     .select(['disputes.id', 'about', 'text', 'disputes.createdAt', 'resolvedAt'])
     .select(['disputes.rentalId', 'rentals.number as rentalNumber', renterIn('disputes.userId')])
     .select([sql<number>`coalesce(billed, 0)`.as('billed'), sql<number>`coalesce(receipts.amount, 0)`.as('credited')])
-    .where('resolvedAt', query.status === 'open' ? 'is' : 'is not', null)
-    .where(withinPeriod('disputes.createdAt', query, timeZone))
-    .where(await namesDriver(db, 'disputes.userId', query.driver, region))
-  const { items, next } = await listPage(disputes, query, { createdAt: ['disputes.createdAt', 'disputes.seq'] })
+  const page = await listPage(matching, { ...query, gather: drivers.areFew }, { createdAt: ['createdAt', 'seq'] })
+  const { items, next } = await fillPage(page, rows, 'disputes.id')
   return {
     items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString(), resolvedAt: row.resolvedAt?.toISOString() ?? null })),
     next,

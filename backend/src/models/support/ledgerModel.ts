@@ -1,10 +1,11 @@
+import assert from 'node:assert'
 import type { ChargeKind, MovementKind, Page, Period } from '@hvilina/types'
 import { sql } from 'kysely'
 import type { Db } from '../database'
 import { listPage, withinPeriod } from '../lists'
 
-/** Few enough rows that turning them into text delays no other request by more than a millisecond or two. */
-const BATCH_SIZE = 100
+/** Few enough rows that turning them into text delays no other request by more than a few milliseconds. */
+const BATCH_SIZE = 400
 
 export interface LedgerLine {
   at: Date
@@ -25,24 +26,37 @@ export interface LedgerLine {
 /** Reads the batch that follows a cursor. No connection is held between two batches. */
 type LedgerReader = (db: Db, period: Period, timeZone: string, cursor?: string) => Promise<Page<LedgerLine>>
 
-export const readMovements: LedgerReader = (db, period, timeZone, cursor) => {
-  const movements = db.selectFrom('movements')
-    .innerJoin('charges', 'charges.id', 'movements.chargeId')
-    .innerJoin('receipts', (join) => join
-      .onRef('receipts.chargeId', '=', 'charges.id')
-      .on(sql<boolean>`coalesce(receipts.number = credit_note, receipts.kind = charges.kind)`))
+type Paper = Omit<LedgerLine, 'at' | 'operation' | 'amount'>
+
+/** Credit notes by their numbers, and receipts by their charges' ids. Several movements stand on each, so it is read once for them all. */
+const papersOf = async (db: Db, chargeIds: string[]): Promise<Map<string | number, Paper>> => {
+  const papers = await db.selectFrom('charges')
+    .innerJoin('receipts', 'receipts.chargeId', 'charges.id')
     .innerJoin('rentals', 'rentals.id', 'charges.rentalId')
-    .select(['movements.createdAt as at', 'movements.kind as operation', 'charges.kind as item', 'movements.amount'])
+    .select(['chargeId', 'receipts.kind', 'charges.kind as item'])
     .select(['receipts.number as paper', 'vatPct', 'currency', 'rentals.number as rentalNumber'])
-    // As four more joins, these would take twice as long to plan as the batch takes to read.
-    .select(({ selectFrom }) => [
-      selectFrom('cars').select('plate').whereRef('cars.id', '=', 'rentals.carId').as('plate'),
-      selectFrom('users').select('fullName').whereRef('users.id', '=', 'charges.userId').as('fullName'),
-      selectFrom('operators').select('name').whereRef('operators.id', '=', 'receipts.operatorId').as('operator'),
-      selectFrom('receiptReasons').select('reason').whereRef('receiptReasons.number', '=', 'receipts.number').as('reason'),
+    // As four more joins, these would take longer to plan than to read.
+    .select([
+      sql<string>`(SELECT plate FROM cars WHERE id = car_id)`.as('plate'),
+      sql<string | null>`(SELECT full_name FROM users WHERE id = charges.user_id)`.as('fullName'),
+      sql<string | null>`(SELECT name FROM operators WHERE operator_id IS NOT NULL AND id = operator_id)`.as('operator'),
+      sql<string | null>`(SELECT reason FROM receipt_reasons WHERE operator_id IS NOT NULL AND number = receipts.number)`.as('reason'),
     ])
-    .where(withinPeriod('movements.createdAt', period, timeZone))
-  return listPage(movements, { sort: 'at', order: 'asc', cursor }, { at: ['movements.createdAt', 'movements.id'] }, BATCH_SIZE)
+    .where('charges.id', '=', sql<string>`ANY(${chargeIds})`)
+    .execute()
+  return new Map(papers.map((row) => [row.kind === 'credit' ? row.paper : row.chargeId, row]))
+}
+
+export const readMovements: LedgerReader = async (db, period, timeZone, cursor) => {
+  const movements = db.selectFrom('movements')
+    .select(['createdAt', 'kind', 'amount', 'chargeId', 'creditNote'])
+    .where(withinPeriod('createdAt', period, timeZone))
+  const { items, next } = await listPage(movements, { sort: 'at', order: 'asc', cursor, limit: BATCH_SIZE }, { at: ['createdAt', 'id'] })
+  const papers = await papersOf(db, [...new Set(items.map(({ chargeId }) => chargeId))])
+  const lines = items.map(({ createdAt, kind, amount, chargeId, creditNote }): LedgerLine => (
+    { at: createdAt, operation: kind, amount, ...papers.get(creditNote ?? chargeId) ?? assert.fail(`The charge ${chargeId} has no receipt`) }
+  ))
+  return { items: lines, next }
 }
 
 export const readPassSales: LedgerReader = (db, period, timeZone, cursor) => {
@@ -51,5 +65,5 @@ export const readPassSales: LedgerReader = (db, period, timeZone, cursor) => {
     .select(['passes.createdAt as at', 'price as amount', 'fullName'])
     .select([sql.lit('store_sale' as const).as('operation'), sql.lit('pass' as const).as('item')])
     .where(withinPeriod('passes.createdAt', period, timeZone))
-  return listPage(sales, { sort: 'at', order: 'asc', cursor }, { at: ['passes.createdAt', 'passes.id'] }, BATCH_SIZE)
+  return listPage(sales, { sort: 'at', order: 'asc', cursor, limit: BATCH_SIZE }, { at: ['passes.createdAt', 'passes.id'] })
 }

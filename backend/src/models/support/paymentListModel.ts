@@ -7,8 +7,8 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely'
 import receiptNumber from '../../utils/receiptNumber'
 import { IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
-import { fillPage, listPage, withinPeriod } from '../lists'
-import { namesDriver } from '../staff/driverSearch'
+import { fillPage, listPage, pastEarlierLeast, withinPeriod } from '../lists'
+import { type DriverFilter, driverFilter } from '../staff/driverSearch'
 import { renterIn } from './renters'
 
 /** Whole days since a debt was billed: more than the first figure, and at most the second. */
@@ -19,8 +19,11 @@ const AGE_SPANS: Record<DebtAge, [number | null, number | null]> = {
   older: [DEBT_AGE_DAYS.quarter, null],
 }
 
+/** The last instant that lies more than so many whole days back. */
+const billedBefore = (days: number, now: Date): Date => new Date(now.getTime() - (days + 1) * DAY_MS)
+
 const isOfAge = (age: DebtAge, now: Date): RawBuilder<SqlBool> => {
-  const [newest, oldest] = AGE_SPANS[age].map((days) => days && new Date(now.getTime() - (days + 1) * DAY_MS))
+  const [newest, oldest] = AGE_SPANS[age].map((days) => days && billedBefore(days, now))
   return sql`created_at <= ${newest ?? 'infinity'} AND created_at > ${oldest ?? '-infinity'}`
 }
 
@@ -41,39 +44,56 @@ const fillCharges = async (db: Db, page: Page<{ key: number }>): Promise<Page<Ch
 }
 
 export const listCharges = async (db: Db, query: ChargeQuery, { region, timeZone }: Country): Promise<Page<ChargeListRow>> => {
+  const drivers = await driverFilter(db, query.driver, region)
   const charges = db.selectFrom('charges')
     .select('seq as key')
     .where((where) => where.and({ status: query.status, kind: query.kind }))
     .where(withinPeriod('createdAt', query, timeZone))
-    .where(await namesDriver(db, 'userId', query.driver, region))
-  return fillCharges(db, await listPage(charges, query, { createdAt: ['createdAt', 'seq'], billed: ['billed', 'seq'] }))
+    .$if(query.sort === 'billed', (all) => all.where(pastEarlierLeast('charges', 'billed', 'createdAt', query, timeZone)))
+    .where(drivers.namedIn('userId'))
+  return fillCharges(db, await listPage(charges, { ...query, gather: drivers.areFew }, {
+    createdAt: ['createdAt', 'seq'],
+    billed: ['billed', 'createdAt', 'seq'],
+  }))
 }
 
 export const listDebts = async (db: Db, query: DebtQuery, { region }: Country, now: Date): Promise<Page<ChargeListRow>> => {
+  const drivers = await driverFilter(db, query.driver, region)
   const debts = db.selectFrom('charges')
     .select('seq as key')
     .where(IN_DEBT)
     .where(query.age ? isOfAge(query.age, now) : sql.lit(true))
-    .where(await namesDriver(db, 'userId', query.driver, region))
-  return fillCharges(db, await listPage(debts, query, { createdAt: ['createdAt', 'seq'], owed: ['owed', 'seq'] }))
+    .where(drivers.namedIn('userId'))
+  return fillCharges(db, await listPage(debts, { ...query, gather: drivers.areFew }, { createdAt: ['createdAt', 'seq'], owed: ['owed', 'seq'] }))
 }
 
-/** An age with no debt has no row. */
-export const sumDebtByAge = (db: Db, now: Date): Promise<AgedDebt[]> => db
-  .selectFrom('charges')
-  .select(sql<DebtAge>`CASE ${sql.join(debtAgeSchema.options.map((age) => sql`WHEN ${isOfAge(age, now)} THEN ${age}`), sql` `)} END`.as('age'))
-  .select(({ fn }) => [fn.sum<number>('owed').as('owed'), fn.count<number>('userId').distinct().as('drivers')])
-  .where(IN_DEBT)
-  .groupBy('age')
-  .execute()
+/** An age with no debt has no row. The oldest debts only pile up, so they are not read: they are the total less the others. */
+export const sumDebtByAge = async (db: Db, now: Date): Promise<AgedDebt[]> => {
+  const recent = billedBefore(DEBT_AGE_DAYS.quarter, now)
+  const ageOfCharge = sql`CASE ${sql.join(debtAgeSchema.options.map((age) => sql`WHEN ${isOfAge(age, now)} THEN ${age}`), sql` `)} END`
+  const { rows } = await sql<AgedDebt>`
+    WITH owing AS (
+      SELECT ${ageOfCharge} AS age, sum(owed) AS owed FROM charges WHERE ${IN_DEBT} AND created_at > ${recent} GROUP BY age, user_id
+    )
+    SELECT age, sum(owed) AS owed, count(*) AS drivers FROM owing GROUP BY age
+    UNION ALL
+    SELECT 'older', owed - (SELECT coalesce(sum(owed), 0) FROM owing), drivers - (SELECT count(*) FROM users WHERE oldest_debt_at > ${recent})
+    FROM debt_total
+  `.execute(db)
+  return rows.filter(({ owed }) => owed > 0)
+}
+
+/** A credit note's reason names its driver, and is far sooner found than the note among all of that driver's charges. */
+const wentTo = ({ areFew, namedIn }: DriverFilter): RawBuilder<SqlBool> => (areFew
+  ? sql`credit_note = ANY(ARRAY(SELECT number FROM receipt_reasons WHERE ${namedIn('userId')}))`
+  : sql`(SELECT ${namedIn('userId')} FROM receipt_reasons WHERE number = credit_note)`)
 
 export const listRefunds = async (db: Db, query: RefundQuery, { region, timeZone }: Country): Promise<Page<RefundListRow>> => {
-  // A credit note's reason names its driver, and is far sooner found than the note among all of that driver's charges.
-  const driversNotes = db.selectFrom('receiptReasons').select('number').where(await namesDriver(db, 'userId', query.driver, region))
+  const drivers = await driverFilter(db, query.driver, region)
   const matching = db.selectFrom('refunds')
     .select('creditNote as key')
     .where(withinPeriod('createdAt', query, timeZone))
-    .$if(Boolean(query.driver), (refunds) => refunds.where('creditNote', 'in', driversNotes))
+    .where(query.driver ? wentTo(drivers) : sql.lit(true))
   const rows = db.selectFrom('refunds')
     .innerJoin('charges', 'charges.id', 'refunds.chargeId')
     .innerJoin('rentals', 'rentals.id', 'charges.rentalId')
@@ -82,7 +102,10 @@ export const listRefunds = async (db: Db, query: RefundQuery, { region, timeZone
     .leftJoin('receiptReasons', 'receiptReasons.number', 'refunds.creditNote')
     .select(['refunds.id', 'creditNote', 'refunds.createdAt', 'refunds.amount', 'refunds.status', 'operators.name as operator', 'reason'])
     .select(['rentalId', 'rentals.number as rentalNumber', renterIn('charges.userId')])
-  const page = await listPage(matching, query, { createdAt: ['createdAt', 'creditNote'], amount: ['amount', 'creditNote'] })
+  const page = await listPage(matching, { ...query, gather: drivers.areFew }, {
+    createdAt: ['createdAt', 'creditNote'],
+    amount: ['amount', 'creditNote'],
+  })
   const { items, next } = await fillPage(page, rows, 'creditNote')
   return {
     items: items.map((row) => ({ ...row, creditNote: receiptNumber(row.creditNote), createdAt: row.createdAt.toISOString() })),

@@ -1,6 +1,5 @@
 import type { Today } from '@hvilina/types'
 import { sql } from 'kysely'
-import { IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
 
 /** Both ends included. */
@@ -31,7 +30,7 @@ export const tripsByHour = (db: Db, { from, to }: Span, timeZone: string): Promi
     sql<number>`count(*)`.as('count'),
     sql<number>`coalesce(extract(epoch FROM sum(ended_at - started_at)), 0) / 60`.as('minutes'),
   ])
-  .where(sql<boolean>`state = 'finished' AND ended_at BETWEEN ${from} AND ${to}`)
+  .where(sql<boolean>`started_at IS NOT NULL AND ended_at BETWEEN ${from} AND ${to}`)
   .groupBy('hour')
   .execute()
 
@@ -43,7 +42,5 @@ export const fleetUse = (db: Db): Promise<Today['fleet']> => db.selectFrom('cars
   .where('hold', 'is distinct from', 'retired')
   .executeTakeFirstOrThrow()
 
-export const openDebt = (db: Db): Promise<Today['debt']> => db.selectFrom('charges')
-  .select([sql<number>`coalesce(sum(owed), 0)`.as('amount'), sql<number>`count(DISTINCT user_id)`.as('drivers')])
-  .where(IN_DEBT)
-  .executeTakeFirstOrThrow()
+export const openDebt = (db: Db): Promise<Today['debt']> =>
+  db.selectFrom('debtTotal').select(['owed as amount', 'drivers']).executeTakeFirstOrThrow()

@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { wallTime } from '@hvilina/format'
-import { vatIn } from '@hvilina/rules'
+import { MINUTE_MS, vatIn } from '@hvilina/rules'
 import type { ExportQuery, Operator } from '@hvilina/types'
 import { type Options, stringify } from 'csv-stringify/sync'
 import type { Voice } from '../../lang/i18n'
@@ -26,21 +26,34 @@ const dialectOf = ({ language }: Voice): Options => ({
   escape_formulas: true,
 })
 
-const toCells = ({ config: { country } }: Context, voice: Voice, line: ledgerModel.LedgerLine): Cells => ({
-  operation: voice.say(`export.operation.${line.operation}`),
-  item: voice.say(`export.item.${line.item}`),
-  amount: line.amount / 100,
-  vat: line.operation === 'billed' || line.operation === 'credited' ? vatIn(line.amount, line.vatPct ?? 0) / 100 : null,
-  currency: line.currency ?? country.currency,
-  paper: line.paper && receiptNumber(line.paper),
-  rental: line.rentalNumber,
-  plate: line.plate,
-  driver: line.fullName,
-  operator: line.operator,
-  reason: line.reason,
-  // Last, because V8 builds an object that begins with a spread many times more slowly.
-  ...wallTime(line.at, country.timeZone),
-})
+/** A batch repeats a few words and minutes, and working one out takes longer than the rest of its line. */
+const remembering = <Key, Value>(workOut: (key: Key) => Value): ((key: Key) => Value) => {
+  const known = new Map<Key, Value>()
+  return (key) => known.get(key) ?? known.set(key, workOut(key)).get(key) as Value
+}
+
+const toCells = ({ config: { country } }: Context, voice: Voice, lines: ledgerModel.LedgerLine[]): Cells[] => {
+  const say = remembering(voice.say)
+  const onTheWall = remembering((minute: number) => wallTime(minute * MINUTE_MS, country.timeZone))
+  return lines.map((line) => {
+    const { date, time } = onTheWall(Math.floor(line.at.getTime() / MINUTE_MS))
+    return {
+      date,
+      time,
+      operation: say(`export.operation.${line.operation}`),
+      item: say(`export.item.${line.item}`),
+      amount: line.amount / 100,
+      vat: line.operation === 'billed' || line.operation === 'credited' ? vatIn(line.amount, line.vatPct ?? 0) / 100 : null,
+      currency: line.currency ?? country.currency,
+      paper: line.paper && receiptNumber(line.paper),
+      rental: line.rentalNumber,
+      plate: line.plate,
+      driver: line.fullName,
+      operator: line.operator,
+      reason: line.reason,
+    }
+  })
+}
 
 const csvChunks = async function* (ctx: Context, query: ExportQuery): AsyncGenerator<string> {
   const voice = ctx.voices[query.language]
@@ -50,7 +63,7 @@ const csvChunks = async function* (ctx: Context, query: ExportQuery): AsyncGener
     let cursor: string | undefined
     do {
       const { items, next } = await read(ctx.db, query, ctx.config.country.timeZone, cursor)
-      yield stringify(items.map((line) => toCells(ctx, voice, line)), dialect)
+      yield stringify(toCells(ctx, voice, items), dialect)
       cursor = next ?? undefined
     } while (cursor)
   }

@@ -6,7 +6,7 @@ import { createLogger } from '../../utils/logger'
 
 /** Prints each fault and then a summary, and resolves to the command's exit code. */
 const printReconciliation = async (databaseUrl: string, provider: BridgeAddress): Promise<number> => {
-  const db = createDb(createPool(databaseUrl, 1, createLogger('warn')))
+  const db = createDb(createPool(databaseUrl, ReconcileService.CONNECTIONS, createLogger('warn')))
   const { rentals, bookEntries, faults } = await ReconcileService
     .reconcile({ db, payments: httpPaymentProvider(provider) }, console.log)
     .finally(() => db.destroy())
