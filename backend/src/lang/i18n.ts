@@ -30,9 +30,9 @@ export const createVoice = (language: Language, country: Country): Voice => {
     ...format,
     language,
     say: (key, { amount, time, ...values } = {}) => i18n.t(key, {
-      ...values,
       amount: typeof amount === 'number' ? format.money(amount) : amount,
       time: typeof time === 'string' ? format.time(time) : time,
+      ...values,
       locale: language,
     }),
   }

@@ -1,5 +1,5 @@
 import assert from 'node:assert'
-import type { Compilable, CompiledQuery, Kysely, PostgresPool, PostgresPoolClient, RawBuilder } from 'kysely'
+import { type Compilable, type CompiledQuery, type Kysely, type PostgresPool, type PostgresPoolClient, type RawBuilder, sql } from 'kysely'
 import type pg from 'pg'
 
 // Building a query costs Kysely, and planning it PostgreSQL, more than running it. The queries of the hot paths do each once.
@@ -53,6 +53,9 @@ export const prepareRow = <Tables, Args extends unknown[], Row>(build: Builder<T
 /** For a query that always gives a row. */
 export const prepareOne = <Tables, Args extends unknown[], Row>(build: Builder<Tables, Args, Row>): Query<Tables, Args, Row> =>
   prepare(build, ([row]) => row ?? assert.fail('A query gave no row'))
+
+/** For a short list. The subquery hides its length, or PostgreSQL would plan the query anew for every list. */
+export const anyOf = (ids: string[]): RawBuilder<string> => sql`ANY((SELECT ${ids}::text[])::text[])`
 
 /** PostgreSQL's answer to a prepared statement whose table has gained a column, as when a newer instance has migrated. */
 const OUTDATED_PLAN = '0A000'

@@ -1,24 +1,28 @@
-import type { Insertable } from 'kysely'
+import { type Insertable, type SelectQueryBuilder, sql } from 'kysely'
+import { PAGE_SIZE } from '../../utils/toPage'
 import type { Db, Tables } from '../database'
 import { deleteExpired } from '../expiry'
+import { prepareRows } from '../prepared'
 import type { NoticeRow, UserRow } from './tables'
 
 export const insert = (db: Db, notice: Insertable<Tables['notices']>): Promise<unknown> => db.insertInto('notices').values(notice).execute()
 
-/** Notices to push, oldest first: the first ones after `since`, or without it the latest. */
-export const listToPush = async (db: Db, userId: string, since: string | undefined, limit: number): Promise<NoticeRow[]> => {
-  const notices = db.selectFrom('notices').selectAll().where('userId', '=', userId).where('muted', '=', false).limit(limit)
-  return since ? notices.where('id', '>', Number(since)).orderBy('id').execute() : (await notices.orderBy('id', 'desc').execute()).reverse()
-}
+const POLL_SIZE = 100
 
-export const listBefore = (db: Db, userId: string, cursor: string | undefined, limit: number): Promise<NoticeRow[]> => db
-  .selectFrom('notices')
-  .selectAll()
-  .where('userId', '=', userId)
-  .$if(cursor !== undefined, (query) => query.where('id', '<', Number(cursor)))
-  .orderBy('id', 'desc')
-  .limit(limit)
-  .execute()
+const noticesOf = (db: Db, userId: string, limit: number): SelectQueryBuilder<Tables, 'notices', NoticeRow> =>
+  db.selectFrom('notices').selectAll().where('userId', '=', userId).limit(sql.lit(limit))
+
+const listPushedAfter = prepareRows((db: Db, userId: string, id: number) =>
+  noticesOf(db, userId, POLL_SIZE).where('muted', 'is', false).where('id', '>', id).orderBy('id'))
+
+const listLastPushed = prepareRows((db: Db, userId: string) => noticesOf(db, userId, POLL_SIZE).where('muted', 'is', false).orderBy('id', 'desc'))
+
+/** Notices to push, oldest first: the first ones after `since`, or without it the latest. */
+export const listToPush = async (db: Db, userId: string, since: string | undefined): Promise<NoticeRow[]> =>
+  (since ? listPushedAfter(db, userId, Number(since)) : (await listLastPushed(db, userId)).reverse())
+
+export const listBefore = prepareRows((db: Db, userId: string, id: number) =>
+  noticesOf(db, userId, PAGE_SIZE + 1).where('id', '<', id).orderBy('id', 'desc'))
 
 export const markRead = (db: Db, userId: string, upTo: string): Promise<unknown> =>
   db.updateTable('notices').set({ read: true }).where('userId', '=', userId).where('id', '<=', Number(upTo)).where('read', '=', false).execute()

@@ -3,8 +3,7 @@ import type { Db, Tables } from '../database'
 import { prepareRow } from '../prepared'
 import type { UserRow } from './tables'
 
-export const find = (db: Db, id: string): Promise<UserRow | undefined> =>
-  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()
+export const find = prepareRow((db: Db, id: string) => db.selectFrom('users').selectAll().where('id', '=', id))
 
 /** Whatever changes a driver's rentals, money or account takes this lock first; then the rental's, then the car's. */
 export const lock = prepareRow((db: Db, id: string) => db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate())

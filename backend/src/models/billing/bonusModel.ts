@@ -1,8 +1,8 @@
 import { DAY_MS, LIMITS } from '@hvilina/rules'
-import type { Insertable } from 'kysely'
+import { type Insertable, sql } from 'kysely'
 import { PAGE_SIZE } from '../../utils/toPage'
 import type { Db, Tables } from '../database'
-import type { BonusEntryRow } from './tables'
+import { prepareOne, prepareRow, prepareRows } from '../prepared'
 
 /** Adds an entry and moves the balance with it. False, with nothing changed, if its source has had its entry. */
 export const add = async (db: Db, entry: Insertable<Tables['bonusEntries']>): Promise<boolean> => {
@@ -20,29 +20,28 @@ export const add = async (db: Db, entry: Insertable<Tables['bonusEntries']>): Pr
   return numUpdatedRows > 0
 }
 
-export const balanceOf = async (db: Db, userId: string): Promise<number> =>
-  (await db.selectFrom('users').select('bonusBalance').where('id', '=', userId).executeTakeFirst())?.bonusBalance ?? 0
+const findBalance = prepareRow((db: Db, userId: string) => db.selectFrom('users').select('bonusBalance').where('id', '=', userId))
 
-export const listPage = (db: Db, userId: string, beforeId: number = Number.MAX_SAFE_INTEGER): Promise<BonusEntryRow[]> => db
+export const balanceOf = async (db: Db, userId: string): Promise<number> => (await findBalance(db, userId))?.bonusBalance ?? 0
+
+export const listBefore = prepareRows((db: Db, userId: string, id: number) => db
   .selectFrom('bonusEntries')
   .selectAll()
   .where('userId', '=', userId)
-  .where('id', '<', beforeId)
+  .where('id', '<', id)
   .orderBy('id', 'desc')
-  .limit(PAGE_SIZE + 1)
-  .execute()
+  .limit(sql.lit(PAGE_SIZE + 1)))
 
-/** The finished trips of the loyalty window that ends at `at`, counted no further than the credit needs. */
-export const countLoyaltyTrips = async (db: Db, userId: string, at: Date): Promise<number> => {
+const countLatestTrips = prepareOne((db: Db, userId: string, since: Date) => {
   const latest = db.selectFrom('rentals')
     .select('endedAt')
     .where('userId', '=', userId)
-    .where('state', '=', 'finished')
+    .where('state', '=', sql.lit('finished'))
     .orderBy('number', 'desc')
-    .limit(LIMITS.loyaltyTrips)
-  const { count } = await db.selectFrom(latest.as('latest'))
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('endedAt', '>', new Date(at.getTime() - LIMITS.loyaltyDays * DAY_MS))
-    .executeTakeFirstOrThrow()
-  return count
-}
+    .limit(sql.lit(LIMITS.loyaltyTrips))
+  return db.selectFrom(latest.as('latest')).select(({ fn }) => fn.countAll<number>().as('count')).where('endedAt', '>', since)
+})
+
+/** The finished trips of the loyalty window that ends at `at`, counted no further than the credit needs. */
+export const countLoyaltyTrips = async (db: Db, userId: string, at: Date): Promise<number> =>
+  (await countLatestTrips(db, userId, new Date(at.getTime() - LIMITS.loyaltyDays * DAY_MS))).count

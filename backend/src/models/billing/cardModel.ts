@@ -1,13 +1,14 @@
 import type { Card } from '@hvilina/types'
 import type { Insertable, SelectQueryBuilder } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareRows } from '../prepared'
 
 const SHOWN = ['id', 'userId', 'brand', 'last4', 'expMonth', 'expYear', 'isDefault'] as const
 
 const linkedCards = (db: Db, userId: string): SelectQueryBuilder<Tables, 'cards', Card> =>
   db.selectFrom('cards').select(SHOWN).where('userId', '=', userId).where('tokenSealed', 'is not', null)
 
-export const list = (db: Db, userId: string): Promise<Card[]> => linkedCards(db, userId).orderBy('seq').execute()
+export const list = prepareRows((db: Db, userId: string) => linkedCards(db, userId).orderBy('seq'))
 
 /** The next card for a round of a charge: the default first, then the others as they were linked. */
 export const findUntried = (db: Db, { id, userId, round }: { id: string, userId: string, round: number }): Promise<Card | undefined> =>

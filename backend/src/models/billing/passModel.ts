@@ -1,5 +1,5 @@
 import type { CarClass } from '@hvilina/types'
-import type { Insertable } from 'kysely'
+import { type Insertable, sql } from 'kysely'
 import type { Db, Tables } from '../database'
 import { prepareRows } from '../prepared'
 import type { PassRow } from './tables'
@@ -13,8 +13,8 @@ export interface PassMinutes {
 
 export const totalOf = (passes: PassMinutes[]): number => passes.reduce((sum, { minutes }) => sum + minutes, 0)
 
-export const list = (db: Db, userId: string): Promise<PassRow[]> =>
-  db.selectFrom('passes').selectAll().where('userId', '=', userId).orderBy('validUntil', 'desc').limit(LISTED_PASSES).execute()
+export const list = prepareRows((db: Db, userId: string) =>
+  db.selectFrom('passes').selectAll().where('userId', '=', userId).orderBy('validUntil', 'desc').limit(sql.lit(LISTED_PASSES)))
 
 /** Resolves to the Pass of this purchase: the new one, or the one that it gave before, to whomever. */
 export const insertOnce = async (db: Db, pass: Insertable<Tables['passes']>): Promise<PassRow> => {

@@ -1,6 +1,8 @@
 import type { Charge } from '@hvilina/types'
+import { sql } from 'kysely'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Db } from '../database'
+import { anyOf, prepareRows } from '../prepared'
 import type { ReasonedReceipt } from './receiptModel'
 import type { ChargeRow } from './tables'
 
@@ -12,7 +14,7 @@ export type PaymentRow = PaperFigures
   & Pick<ChargeRow, 'rentalId' | 'status' | 'credited' | 'owed' | 'writtenOff'>
   & { card: Charge['card'], loyaltyBonus: number | null }
 
-export const listOfRentals = (db: Db, rentalIds: string[]): Promise<PaymentRow[]> => db
+export const listOfRentals: (db: Db, rentalIds: string[]) => Promise<PaymentRow[]> = prepareRows((db: Db, rentalIds: string[]) => db
   .selectFrom('charges')
   .innerJoin('receipts', 'receipts.chargeId', 'charges.id')
   .leftJoin('receiptReasons', 'receiptReasons.number', 'receipts.number')
@@ -23,13 +25,12 @@ export const listOfRentals = (db: Db, rentalIds: string[]): Promise<PaymentRow[]
       .innerJoin('cards', 'cards.id', 'cardId')
       .select(['brand', 'last4'])
       .whereRef('attempts.chargeId', '=', 'charges.id')
-      .where('attempts.status', '=', 'captured')).as('card'),
+      .where('attempts.status', '=', sql.lit('captured'))).as('card'),
     selectFrom('bonusEntries')
       .select('bonusEntries.amount')
-      .where('bonusEntries.reason', '=', 'loyalty')
+      .where('bonusEntries.reason', '=', sql.lit('loyalty'))
       .whereRef('source', '=', 'charges.id')
       .as('loyaltyBonus'),
   ])
-  .where('rentalId', 'in', rentalIds)
-  .orderBy('receipts.number')
-  .execute()
+  .where('rentalId', '=', anyOf(rentalIds))
+  .orderBy('receipts.number'))

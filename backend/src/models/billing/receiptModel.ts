@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely'
 import type { Db, Tables } from '../database'
+import { prepareRows } from '../prepared'
 import type { ReceiptRow } from './tables'
 
 /** Takes the next number, and with it a lock that every other receipt waits for: do this late in a transaction. */
@@ -14,13 +15,15 @@ export const findCar = (db: Db, carId: string): Promise<{ model: string, plate: 
 
 export type ReasonedReceipt = ReceiptRow & { reason: string | null }
 
-/** Oldest first, so the trip's own receipt leads. With `userId`, only if the rental is that driver's. */
-export const listOfRental = (db: Db, rentalId: string, userId?: string): Promise<ReasonedReceipt[]> => db
+const listBy = prepareRows((db: Db, by: { rentalId: string, 'charges.userId'?: string }) => db
   .selectFrom('charges')
   .innerJoin('receipts', 'receipts.chargeId', 'charges.id')
   .leftJoin('receiptReasons', 'receiptReasons.number', 'receipts.number')
   .selectAll('receipts')
   .select('reason')
-  .where((where) => where.and({ rentalId, 'charges.userId': userId }))
-  .orderBy('receipts.number')
-  .execute()
+  .where((where) => where.and(by))
+  .orderBy('receipts.number'))
+
+/** Oldest first, so the trip's own receipt leads. With `userId`, only if the rental is that driver's. */
+export const listOfRental = (db: Db, rentalId: string, userId?: string): Promise<ReasonedReceipt[]> =>
+  listBy(db, userId === undefined ? { rentalId } : { rentalId, 'charges.userId': userId })

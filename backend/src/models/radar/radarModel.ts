@@ -2,14 +2,14 @@ import type { Car } from '@hvilina/types'
 import { sql } from 'kysely'
 import { jsonObjectFrom } from 'kysely/helpers/postgres'
 import type { Db } from '../database'
+import { prepareRow } from '../prepared'
 import type { RadarRow } from './tables'
 
 interface Sighting extends RadarRow {
   car: Pick<Car, 'id' | 'model' | 'lat' | 'lng'> | null
 }
 
-export const find = (db: Db, userId: string): Promise<RadarRow | undefined> =>
-  db.selectFrom('radars').selectAll().where('userId', '=', userId).executeTakeFirst()
+export const find = prepareRow((db: Db, userId: string) => db.selectFrom('radars').selectAll().where('userId', '=', userId))
 
 export const save = (db: Db, radar: RadarRow): Promise<unknown> =>
   db.insertInto('radars').values(radar).onConflict((conflict) => conflict.column('userId').doUpdateSet(radar)).execute()

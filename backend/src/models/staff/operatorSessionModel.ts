@@ -1,16 +1,15 @@
-import type { Operator } from '@hvilina/types'
 import type { Db, Tables } from '../database'
+import { prepareRow } from '../prepared'
 
 export const insert = (db: Db, session: Tables['operatorSessions']): Promise<unknown> =>
   db.insertInto('operatorSessions').values(session).execute()
 
-export const find = (db: Db, tokenHash: string): Promise<Operator & { createdAt: Date, activeAt: Date } | undefined> => db
+export const find = prepareRow((db: Db, tokenHash: string) => db
   .selectFrom('operatorSessions')
   .innerJoin('operators', 'operators.id', 'operatorId')
   .select(['id', 'name', 'email', 'role', 'createdAt', 'activeAt'])
   .where('tokenHash', '=', tokenHash)
-  .where('disabled', '=', false)
-  .executeTakeFirst()
+  .where('disabled', '=', false))
 
 export const touch = (db: Db, tokenHash: string, activeAt: Date): Promise<unknown> =>
   db.updateTable('operatorSessions').set({ activeAt }).where('tokenHash', '=', tokenHash).execute()

@@ -3,13 +3,11 @@ import type { MessageValues, Voice } from '../../lang/i18n'
 import * as noticeModel from '../../models/accounts/noticeModel'
 import * as userModel from '../../models/accounts/userModel'
 import { orNotFound } from '../../utils/AppError'
-import { PAGE_SIZE, toPage } from '../../utils/toPage'
+import { toPage } from '../../utils/toPage'
 import type { Context, Tx } from '../context'
 import { channelsOf } from './noticeDelivery'
 import { toNotice } from './noticeView'
 import * as SmsOutboxService from './SmsOutboxService'
-
-const POLL_SIZE = 100
 
 interface NewNotice {
   userId: string
@@ -34,10 +32,10 @@ export const notify = async (tx: Tx, { blanks = {}, ...notice }: NewNotice): Pro
 }
 
 export const poll = async (ctx: Context, voice: Voice, userId: string, since?: string): Promise<Notice[]> =>
-  (await noticeModel.listToPush(ctx.db, userId, since, POLL_SIZE)).map((row) => toNotice(voice, row))
+  (await noticeModel.listToPush(ctx.db, userId, since)).map((row) => toNotice(voice, row))
 
 export const inbox = async (ctx: Context, voice: Voice, userId: string, cursor?: string): Promise<Page<Notice>> => {
-  const rows = await noticeModel.listBefore(ctx.db, userId, cursor, PAGE_SIZE + 1)
+  const rows = await noticeModel.listBefore(ctx.db, userId, Number(cursor ?? Number.MAX_SAFE_INTEGER))
   return toPage(rows.map((row) => toNotice(voice, row)), ({ id }) => id)
 }
 

@@ -43,7 +43,7 @@ export const list = async ({ db, clock }: Context, userId: string, cursor?: stri
   const [balance, loyaltyTrips, rows] = await Promise.all([
     bonusModel.balanceOf(db, userId),
     bonusModel.countLoyaltyTrips(db, userId, clock.now()),
-    bonusModel.listPage(db, userId, cursor ? Number(cursor) : undefined),
+    bonusModel.listBefore(db, userId, Number(cursor ?? Number.MAX_SAFE_INTEGER)),
   ])
   const entries = rows.map(({ id, amount, reason, createdAt }) =>
     ({ id: String(id), userId, amount, reason, createdAt: createdAt.toISOString() }))

@@ -3,9 +3,9 @@ import type { BookingRequest, Rental } from '@hvilina/types'
 import * as userModel from '../../models/accounts/userModel'
 import * as standingModel from '../../models/billing/standingModel'
 import * as carModel from '../../models/fleet/carModel'
-import * as carStatusModel from '../../models/fleet/carStatusModel'
 import * as catalogueModel from '../../models/fleet/catalogueModel'
 import type { CarRow } from '../../models/fleet/tables'
+import * as heldModel from '../../models/rentals/heldModel'
 import * as quoteModel from '../../models/rentals/quoteModel'
 import * as rentalModel from '../../models/rentals/rentalModel'
 import type { RentalRow } from '../../models/rentals/tables'
@@ -59,7 +59,7 @@ const reserve = async (tx: Tx, userId: string, car: CarRow, request: BookingRequ
     throw new AppError('no_pass')
   }
 
-  await carStatusModel.save(tx.db, [{ ...car, state: 'booked', rentalCount: car.rentalCount + 1, updatedAt: now }])
+  await heldModel.save(tx.db, { ...car, state: 'booked', rentalCount: car.rentalCount + 1, updatedAt: now }, null)
   const events = (request.extInsurance ? ['booked', 'insured'] as const : ['booked'] as const).map((kind) => meterEvent(kind, now.getTime()))
   const booking = { state: 'booked', terms, events } as const
   const { carId, tariffId } = request
