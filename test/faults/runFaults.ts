@@ -9,7 +9,7 @@ import { sabotage } from './actors/saboteur'
 import { createStaff } from './actors/staff'
 import { billBreaches } from './checks/bills'
 import { breachesOf, INVARIANTS, NOTHING_STUCK } from './checks/invariants'
-import { lostPhotos, openCarsOnTheMap } from './checks/outside'
+import { lostPhotos, wrongCarsOnTheMap } from './checks/outside'
 import { figuresOf } from './figures'
 import { withRig } from './rig/withRig'
 import { createRounds } from './rounds'
@@ -54,10 +54,10 @@ export const runFaults = (plan, onProgress = (_tally) => {}) => withRig(plan, cr
   const living = live(rig, plan)
   await Promise.all([
     living,
-    meanwhile(living, 100, () => Promise.all([fleet.expireCommands(db), note(openCarsOnTheMap(rig))])),
+    meanwhile(living, 100, () => Promise.all([fleet.expireCommands(db), note(wrongCarsOnTheMap(rig))])),
     meanwhile(living, 5000, () => note(breachesOf(db, INVARIANTS))),
     meanwhile(living, 30_000, () => onProgress(tally)),
   ])
-  await note(breachesOf(db, INVARIANTS), openCarsOnTheMap(rig), billBreaches(rig), moneyFaults(rig), lostPhotos(rig))
+  await note(breachesOf(db, INVARIANTS), wrongCarsOnTheMap(rig), billBreaches(rig), moneyFaults(rig), lostPhotos(rig))
   return { ...await figuresOf(rig), breaches: tally.breaches }
 })

@@ -176,6 +176,17 @@ describe('corrections', () => {
     expect(await driver.ok(passApi.list)).toMatchObject([{ minutesLeft: 18, status: 'active' }])
   })
 
+  test('minutes that go back to an expired Pass can be used for a week', async () => {
+    const driver = await world.newDriver()
+    await givePass(world.backend, driver.id, { class: 'economy', minutes: 30 })
+    const { rental } = await finishTrip(world, { driver, minutes: 40 })
+    await world.db.updateTable('passes').set({ validUntil: world.ctx.clock.now() }).where('userId', '=', driver.id).execute()
+    await correct(rental.payment, 0, { passMinUsed: 12 })
+    const inAWeek = new Date(world.ctx.clock.now().getTime() + 7 * 86_400_000).toISOString()
+    expect(await driver.ok(passApi.list)).toMatchObject([{ minutesLeft: 18, status: 'active', validUntil: inAWeek }])
+    expect((await finishTrip(world, { driver })).rental).toMatchObject({ passMinUsed: 18, costTotal: 60 })
+  })
+
   test('a fine is a charge of its own that the driver is told of, takes no bonuses, and can be corrected', async () => {
     const trip = await finishTrip(world, { driver: await world.newDriver({ bonusBalance: 1000 }) })
     await fine(trip, 2100)

@@ -205,4 +205,11 @@ describe('adjusting a charge', () => {
     expect((await read()).payment.fines).toMatchObject([{ amount: 2100, reason: 'Speeding', chargeStatus: 'paid' }])
     expect(await actions()).toEqual(['rental.fine'])
   })
+
+  test('a fine of 21.00 that is typed as 2100 is refused, and nothing is charged or recorded', async () => {
+    const { params, read } = await finishTrip(world)
+    const { body } = await support.call(officeRentalApi.fine, { params, body: { amount: 210_000, seenFines: 0, reason: 'Speeding' } })
+    expect(body).toMatchObject({ code: 'fine_too_large', message: expect.stringContaining('at most 1,000.00') })
+    expect([(await read()).payment.fines, await actions()]).toEqual([[], []])
+  })
 })

@@ -43,6 +43,10 @@ export const LIMITS = {
   loyaltyTrips: 10,
   loyaltyDays: 30,
   debtRetryDays: [1, 3, 7],
+  /** A fine is taken from the card at once, so a slip of the decimal point must not get through. */
+  largestFine: 100_000,
+  /** A Pass that gets minutes back stays valid for at least this long. */
+  returnedPassDays: 7,
 
   refuelBelowPct: 30,
   /** The rise of the fuel level, in points, that counts as refuelling. */

@@ -1,13 +1,17 @@
 // What the database says, held against the world outside it.
+import { isWithin, LIMITS } from '@hvilina/rules'
 import { sql } from 'kysely'
 
-/** The cars that are listed as free, and stood open for the whole time that the listing took. */
-export const openCarsOnTheMap = async ({ db, fleet, clock }) => {
-  const askedMs = clock.nowMs()
-  const free = await db.selectFrom('cars').select('id').where('state', '=', 'free').execute()
-  return free.map(({ id }) => fleet.cars.get(id))
-    .filter(({ locked, openedMs }) => !locked && openedMs < askedMs)
-    .map(({ id }) => `${id} stands open on the map`)
+/** The cars that are listed as free, and stood open or elsewhere for the whole time that the listing took. */
+export const wrongCarsOnTheMap = async ({ db, fleet, clock }) => {
+  const [askedMs, askedAt] = [clock.nowMs(), performance.now()]
+  const free = await db.selectFrom('cars').select(['id', 'lat', 'lng', 'jump']).where('state', '=', 'free').execute()
+  return free.flatMap((listed) => {
+    const { id, locked, openedMs, spot, movedAt } = fleet.cars.get(listed.id)
+    // A jump decides nothing until the next report agrees with it.
+    const isElsewhere = movedAt < askedAt && ![listed, listed.jump].some((place) => place && isWithin(LIMITS.gpsNoiseM, place, spot))
+    return [!locked && openedMs < askedMs && `${id} stands open on the map`, isElsewhere && `${id} is not where the map shows it`]
+  }).filter(Boolean)
 }
 
 export const lostPhotos = async ({ tally, photos }) => {

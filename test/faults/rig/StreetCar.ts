@@ -5,6 +5,8 @@ export default class StreetCar {
   locked = true
   /** When it last went from locked to open. */
   openedMs = 0
+  /** When it last came to another place, by real time. */
+  movedAt = 0
   private destination = null
   private odometerKm = 10_000
   private reportedMs = 0
@@ -32,6 +34,7 @@ export default class StreetCar {
   passTime() {
     if (this.destination) {
       this.spot = this.destination
+      this.movedAt = performance.now()
       this.odometerKm += 4
       this.destination = null
     }

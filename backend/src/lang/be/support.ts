@@ -5,6 +5,7 @@ export const support: Translation<typeof english> = {
   'error.dispute_open': 'Ваш зварот з гэтай нагоды ўжо ў нас. Мы паведамім, як толькі адкажам.',
   'error.dispute_resolved': 'На гэты зварот ужо адказаў іншы аператар.',
   'error.bad_repricing_time': 'Выберыце час паміж пачаткам і канцом паездкі.',
+  'error.fine_too_large': 'Адзін штраф не можа быць большым за %{amount}. Праверце суму і коску ў ёй.',
   'error.fined_meanwhile': 'Да гэтай арэнды толькі што дадалі штраф. Закрыйце форму і праверце, ці не той гэта самы.',
   'notice.dispute_answered.title': 'Падтрымка адказала на зварот',
   'notice.dispute_answered.body': '%{answer}',

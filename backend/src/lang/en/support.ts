@@ -2,6 +2,7 @@ export const support = {
   'error.dispute_open': 'You already have a dispute about this. We will tell you as soon as it is answered.',
   'error.dispute_resolved': 'Another operator has already answered this dispute.',
   'error.bad_repricing_time': 'Choose a time between the start of the trip and its end.',
+  'error.fine_too_large': 'One fine can be at most %{amount}. Check the amount and its decimal point.',
   'error.fined_meanwhile': 'A fine was added to this rental meanwhile. Close the form and check that it is not this one.',
   'notice.dispute_answered.title': 'Support answered your dispute',
   'notice.dispute_answered.body': '%{answer}',

@@ -5,6 +5,7 @@ export const support: Translation<typeof english> = {
   'error.dispute_open': 'Ваше обращение по этому поводу уже у нас. Мы сообщим, как только ответим.',
   'error.dispute_resolved': 'На это обращение уже ответил другой оператор.',
   'error.bad_repricing_time': 'Выберите время между началом и концом поездки.',
+  'error.fine_too_large': 'Один штраф не может быть больше %{amount}. Проверьте сумму и запятую в ней.',
   'error.fined_meanwhile': 'К этой аренде только что добавили штраф. Закройте форму и проверьте, не тот ли это самый.',
   'notice.dispute_answered.title': 'Поддержка ответила на обращение',
   'notice.dispute_answered.body': '%{answer}',

@@ -54,6 +54,9 @@ export const addUse = (db: Db, use: Insertable<Tables['passUses']>): Promise<unk
   .where('id', '=', use.passId)
   .execute()
 
+export const prolong = (db: Db, id: string, validUntil: Date): Promise<unknown> =>
+  db.updateTable('passes').set({ validUntil }).where('id', '=', id).where('validUntil', '<', validUntil).execute()
+
 export interface PassOffer {
   class: CarClass
   minutes: number

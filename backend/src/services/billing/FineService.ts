@@ -1,3 +1,4 @@
+import { LIMITS } from '@hvilina/rules'
 import * as chargeModel from '../../models/billing/chargeModel'
 import AppError from '../../utils/AppError'
 import receiptNumber from '../../utils/receiptNumber'
@@ -10,6 +11,9 @@ type Fine = ReceiptService.Signature & { rentalId: string, amount: number }
 
 /** Bills the driver of a rental that has its receipt for something more, and tells them why. Bonuses pay none of it. */
 export const add = async (tx: Tx, { rentalId, amount, ...signature }: Fine): Promise<{ chargeId: string, receiptNumber: string }> => {
+  if (amount > LIMITS.largestFine) {
+    throw new AppError('fine_too_large', { amount: LIMITS.largestFine })
+  }
   const trip = await chargeModel.findOfTrip(tx.db, rentalId)
   if (!trip) {
     throw new AppError('wrong_state')

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@hvilina/rules'
+import { DAY_MS, LIMITS } from '@hvilina/rules'
 import type { Pass, Purchase } from '@hvilina/types'
 import * as userModel from '../../models/accounts/userModel'
 import * as passModel from '../../models/billing/passModel'
@@ -63,9 +63,10 @@ export const drain = async (tx: Tx, userId: string, { id, terms, startedAt, pass
   }
 }
 
-/** Puts back the last minutes that a rental took. */
+/** Puts back the last minutes that a rental took, with time to use them. */
 export const giveBack = async (tx: Tx, rentalId: string, minutes: number): Promise<void> => {
   for (const share of takeInTurn(await passModel.listUsed(tx.db, rentalId), minutes)) {
     await passModel.addUse(tx.db, { passId: share.passId, rentalId, minutes: -share.minutes })
+    await passModel.prolong(tx.db, share.passId, new Date(tx.clock.now().getTime() + LIMITS.returnedPassDays * DAY_MS))
   }
 }

@@ -9,4 +9,5 @@ export const SUPPORT_ERRORS = {
   dispute_resolved: 409,
   bad_repricing_time: 400,
   fined_meanwhile: 409,
+  fine_too_large: 400,
 } as const
