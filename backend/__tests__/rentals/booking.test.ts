@@ -2,6 +2,8 @@ import { fleetApi, rentalApi } from '@hvilina/types'
 import { book, finishTrip, newPhotoIds, startTrip } from '@hvilina/test/support/rides'
 import { PLACES } from '@hvilina/test/support/testCity'
 import { useWorld } from '@hvilina/test/support/world'
+import { inTransaction } from '../../src/services/context'
+import * as StaffRentalService from '../../src/services/rentals/StaffRentalService'
 import { carState, northOf, noticeKinds } from './readings'
 
 const world = useWorld()
@@ -185,6 +187,25 @@ describe('Fix quotes', () => {
     await world.advance({ minutes: 24 })
     await atPin.car.become(northOf(3500))
     expect([await atPin.end(), await elsewhere.end()]).toMatchObject([{ fixQuote: 570, costTotal: 570 }, { costTotal: 720 }])
+  })
+
+  test.each([
+    ['has been silent since it set off', null, 570],
+    ['was last heard on its way', { ...northOf(3000), ignitionOff: false }, 570],
+    ['has just been heard standing elsewhere', northOf(3000), 720],
+  ])('staff end a trip whose car %s', async (_, lastReport, costTotal) => {
+    const ride = await startTrip(world, await quoteFor())
+    world.backend.clock.advance(24 * 60_000)
+    await (lastReport && ride.car.become(lastReport))
+    await inTransaction(world.ctx, (tx) => StaffRentalService.close(tx, ride.id))
+    expect(await ride.read()).toMatchObject({ state: 'finished', costTotal })
+  })
+
+  test('the price holds where the End itself is the first word from the pin, too sudden to be believed', async () => {
+    const ride = await startTrip(world, await quoteFor())
+    await world.advance({ minutes: 24 })
+    Object.assign(ride.car.condition, northOf(4000))
+    expect(await ride.end()).toMatchObject({ costTotal: 570 })
   })
 })
 

@@ -38,7 +38,9 @@ const tripFigures = (diary, span) => {
   }
   const byQuote = () => {
     const overrunMin = tripMin * 10 > quote.quotedMin * 13 ? tripMin - quote.quotedMin : 0
-    return Math.max(quote.price + overrunMin * tariff.driveRate, diary.endedAtPin ? 0 : metered(whole))
+    // Staff end a trip without asking the car, and a driver gets the benefit of any doubt about where it is.
+    const countsAsAtPin = diary.endedAtPin || (span === LEAST && diary.shown.closedBy === 'staff')
+    return Math.max(quote.price + overrunMin * tariff.driveRate, countsAsAtPin ? 0 : metered(whole))
   }
 
   const price = { minute: byMinute, pass: byMinute, daily: byDay, fix: byQuote }[tariff.kind]()

@@ -1,6 +1,8 @@
 import { billOf, isAtPin, isTrip, LIMITS } from '@hvilina/rules'
-import type { ClosedBy } from '@hvilina/types'
+import type { ClosedBy, Point } from '@hvilina/types'
+import type { CarRow } from '../../models/fleet/tables'
 import { release } from '../cars/carStates'
+import { IN_TOUCH_MS } from '../cars/report'
 import type { Tx } from '../context'
 import type { HeldRental } from './held'
 import { kmSince, standingEnd, standingProblem } from './readings'
@@ -12,6 +14,10 @@ interface Closing {
   by: ClosedBy
   free?: boolean
 }
+
+/** Ending elsewhere costs more, so it takes proof. A car that is out of touch, or was last heard running, may well stand at the pin. */
+const isKnownOffPin = (car: CarRow, pin: Point, endedAt: Date): boolean =>
+  car.ignitionOff && endedAt.getTime() - car.reportedMs <= IN_TOUCH_MS && !isAtPin(car, pin) && !isAtPin(car.jump ?? car, pin)
 
 /** Finishes a trip or cancels a booking: stops the meter, fixes the bill and releases the car. Saving the rows then pays for it. */
 export const close = (tx: Tx, held: HeldRental, { at, by, free }: Closing): void => {
@@ -25,7 +31,7 @@ export const close = (tx: Tx, held: HeldRental, { at, by, free }: Closing): void
   if (wasTrip && now.getTime() - endedAt.getTime() > LIMITS.commandTimeoutMs) {
     record(rental, 'backdated', now)
   }
-  if (wasTrip && rental.fixPin && !isAtPin(car, rental.fixPin)) {
+  if (wasTrip && rental.fixPin && isKnownOffPin(car, rental.fixPin, endedAt)) {
     record(rental, 'off_pin', endedAt)
   }
   // A driver who needed staff to end the trip is not to blame for the wait.
