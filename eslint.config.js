@@ -98,6 +98,8 @@ export default [
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  // Metro's configuration is CommonJS.
+  { files: ['**/metro.config.js', 'mobile/config/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Commands talk to the terminal; everything else logs.
   { files: ['dev/**', 'bench/**', 'test/**', 'backend/src/setup/**', '*/scripts/**'], rules: { 'no-console': 'off' } },
   {

@@ -1,4 +1,4 @@
-import { type CallArgs, type Endpoint, type ReplyOf, toRequest } from '@hvilina/types'
+import { type CallArgs, type Endpoint, type ReplyOf, toRequest } from '@hvilina/types/driver'
 import axios, { isAxiosError } from 'axios'
 
 export type ApiClient = <E extends Endpoint>(endpoint: E, ...input: CallArgs<E>) => Promise<ReplyOf<E>>

@@ -12,6 +12,8 @@ const projectFor = (platform) => ({
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    // The same library as CommonJS, which the modern build does not come in.
+    '^libphonenumber-js/mobile/es6$': 'libphonenumber-js/mobile',
     // Jest has no XMLHttpRequest, so requests go through Node's own HTTP.
     '^axios$': require.resolve('axios'),
   },

@@ -1,4 +1,4 @@
-import { noticeApi } from '@hvilina/types'
+import { noticeApi } from '@hvilina/types/driver'
 import { AppState } from 'react-native'
 import type { NoticeHandler, PushService } from '@/ports'
 import { call } from '@/services/apiClient'

@@ -1,7 +1,7 @@
 import {
   type Api, byIdSchema, carClassSchema, cardSchema, carSchema, countSchema, instantSchema, kopecksSchema, passSchema, pointSchema,
   telemetrySchema, userSchema,
-} from '@hvilina/types'
+} from '@hvilina/types/driver'
 import { z } from 'zod'
 
 const carStatusSchema = telemetrySchema.omit({ at: true }).extend({

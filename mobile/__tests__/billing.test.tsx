@@ -1,4 +1,4 @@
-import { BELARUS } from '@hvilina/types'
+import { BELARUS } from '@hvilina/types/driver'
 import { NavigationContainer } from '@react-navigation/native'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'

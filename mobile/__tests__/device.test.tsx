@@ -1,4 +1,5 @@
 import { runInThisContext } from 'node:vm'
+import { PortalProvider } from '@gorhom/portal'
 import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { CameraView } from 'expo-camera'
@@ -11,7 +12,6 @@ import * as Sharing from 'expo-sharing'
 import { createRef } from 'react'
 import { Platform } from 'react-native'
 import MapView, { MapMarker, Polygon } from 'react-native-maps'
-import { PaperProvider } from 'react-native-paper'
 import deviceAdapters from '@/device'
 import { cornersOf, viewportOf } from '@/device/map/geometry'
 import { locate } from '@/stores/positionStore'
@@ -29,7 +29,7 @@ describe('the date picker', () => {
     const onPick = jest.fn()
     NativeDatePicker.open.mockClear().mockResolvedValue({ action: 'dateSetAction', timestamp: instant.getTime() })
     const picker = <DatePicker title="Born" value="2000-01-01" min="1920-01-01" max="2027-01-09" onPick={onPick} onCancel={jest.fn()} />
-    render(picker, { wrapper: PaperProvider })
+    render(picker, { wrapper: PortalProvider })
     const wheel = screen.UNSAFE_queryByType('RNDateTimePicker')
     if (Platform.OS === 'ios') {
       fireEvent(wheel, 'change', { nativeEvent: { timestamp: instant.getTime() } })

@@ -1,4 +1,4 @@
-import { accountApi, fleetApi, rentalApi } from '@hvilina/types'
+import { accountApi, fleetApi, rentalApi } from '@hvilina/types/driver'
 import be from '@/lang/be'
 import en from '@/lang/en'
 import { translatorOf } from '@/lang/i18n'
@@ -72,6 +72,12 @@ describe('the languages', () => {
     ['be', 11, '11 вольных машын'],
   ])('%s counts %i', (language, count, text) => {
     expect(translatorOf(language)('map.carsFree', { count })).toBe(text)
+  })
+
+  test('a value is filled in as it is, and a key that a newer server led to breaks no screen', () => {
+    const t = translatorOf('en')
+    expect(t('common.photo.add', { label: '$& %{label}', count: 2 })).toBe('$& %{label}: add a photo')
+    expect(t('car.classes.van')).toBe('car.classes.van')
   })
 })
 

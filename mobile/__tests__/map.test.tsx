@@ -1,4 +1,4 @@
-import { BELARUS } from '@hvilina/types'
+import { BELARUS } from '@hvilina/types/driver'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { focusManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'

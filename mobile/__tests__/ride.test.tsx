@@ -1,5 +1,5 @@
 import { billOf, meterEvent, MINUTE_MS, SECOND_MS } from '@hvilina/rules'
-import { BELARUS, rentalApi } from '@hvilina/types'
+import { BELARUS, rentalApi } from '@hvilina/types/driver'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'

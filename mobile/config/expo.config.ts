@@ -1,5 +1,5 @@
 import { palettes } from '@hvilina/theme'
-import { LANGUAGES } from '@hvilina/types'
+import { LANGUAGES } from '@hvilina/types/driver'
 import type { ExpoConfig } from 'expo/config'
 import permissions from '../lang/permissions'
 import { version } from '../package.json'

@@ -1,6 +1,5 @@
 import { fixedColours, palettes, type Scheme } from '@hvilina/theme'
 import { DefaultTheme, type Theme } from '@react-navigation/native'
-import { configureFonts, type ProviderProps } from 'react-native-paper'
 
 export const FONTS = { medium: 'Manrope_500Medium', bold: 'Manrope_700Bold', extraBold: 'Manrope_800ExtraBold' } as const
 
@@ -25,28 +24,6 @@ export const GUTTER = 20
 
 /** The shadow of whatever floats over the map. */
 export const FLOATING = { boxShadow: `0 0 0 1px ${fixedColours.rim}, 0 2px 12px ${fixedColours.shadow}` } as const
-
-/** It does not start from Paper's ready themes, since importing one bundles every component that Paper has. */
-export const paperThemeOf = (scheme: Scheme): ProviderProps['theme'] => {
-  const { brand, onBrand, page, surface, text, muted, line, outline, danger } = palettes[scheme]
-  return {
-    dark: scheme === 'dark',
-    fonts: configureFonts({ config: { fontFamily: FONTS.medium } }),
-    colors: {
-      primary: brand,
-      onPrimary: onBrand,
-      background: page,
-      surface,
-      surfaceVariant: line,
-      onSurface: text,
-      onSurfaceVariant: muted,
-      outline,
-      outlineVariant: line,
-      error: danger,
-      backdrop: fixedColours.scrim,
-    },
-  }
-}
 
 export const navigationThemeOf = (scheme: Scheme): Theme => {
   const { brand, page, surface, text, line, danger } = palettes[scheme]

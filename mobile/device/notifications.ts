@@ -1,4 +1,4 @@
-import { noticeSchema } from '@hvilina/types'
+import { noticeSchema } from '@hvilina/types/driver'
 import * as Notifications from 'expo-notifications'
 import { translate } from '@/lang/i18n'
 import type { LocalNotifications } from '@/ports'

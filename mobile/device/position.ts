@@ -1,4 +1,4 @@
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import * as Location from 'expo-location'
 import type { Position } from '@/ports'
 

@@ -1,7 +1,9 @@
 import { type Palette, palettes, type Scheme } from '@hvilina/theme'
-import { useTheme } from 'react-native-paper'
+import { createContext, use } from 'react'
 
-export const useScheme = (): Scheme => (useTheme().dark ? 'dark' : 'light')
+export const SchemeContext = createContext<Scheme>('light')
+
+export const useScheme = (): Scheme => use(SchemeContext)
 
 const useColours = (): Palette => palettes[useScheme()]
 

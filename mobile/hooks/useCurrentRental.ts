@@ -1,4 +1,4 @@
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { type ActiveRental, toActive } from '@/models/ride/activeRental'
 import * as RentalService from '@/services/RentalService'

@@ -1,4 +1,4 @@
-import { accountApi, type User } from '@hvilina/types'
+import { accountApi, type User } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { queryOf } from '@/services/queries'
 import { useSignedIn } from '@/stores/sessionStore'

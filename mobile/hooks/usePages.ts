@@ -1,4 +1,4 @@
-import type { Endpoint, Page, pageQuerySchema, ReplyOf } from '@hvilina/types'
+import type { Endpoint, Page, pageQuerySchema, ReplyOf } from '@hvilina/types/driver'
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
 import { call } from '@/services/apiClient'
 

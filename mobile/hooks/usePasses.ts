@@ -1,4 +1,4 @@
-import { type Pass, passApi } from '@hvilina/types'
+import { type Pass, passApi } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { queryOf } from '@/services/queries'
 import { useSignedIn } from '@/stores/sessionStore'

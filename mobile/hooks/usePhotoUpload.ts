@@ -1,4 +1,4 @@
-import { photoApi } from '@hvilina/types'
+import { photoApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import type { Photo } from '@/ports'

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@hvilina/rules'
-import { BELARUS, type Settings, systemApi } from '@hvilina/types'
+import { BELARUS, type Settings, systemApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import { KEPT_OFFLINE } from '@/services/offlineCache'
 import { queryOf } from '@/services/queries'

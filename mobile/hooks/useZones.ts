@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hvilina/rules'
-import { fleetApi, type Zone } from '@hvilina/types'
+import { fleetApi, type Zone } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { KEPT_OFFLINE } from '@/services/offlineCache'
 import { queryOf } from '@/services/queries'

@@ -1,4 +1,4 @@
-import type { Language } from '@hvilina/types'
+import type { Language } from '@hvilina/types/driver'
 
 const en = {
   NSCameraUsageDescription: 'Hvilina uses the camera for your selfie at registration and for photos of the car before a trip.',

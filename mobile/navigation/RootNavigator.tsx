@@ -1,7 +1,7 @@
+import { PortalProvider } from '@gorhom/portal'
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { type ComponentType, type ReactElement, useMemo, useState } from 'react'
-import { Portal } from 'react-native-paper'
 import ScreenBoundary from '@/components/layout/ScreenBoundary'
 import { navigationThemeOf } from '@/config/theme'
 import { useScheme } from '@/hooks/useColours'
@@ -31,11 +31,11 @@ const RootNavigator = (): ReactElement => {
   const [ready, setReady] = useState(false)
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onReady={() => setReady(true)}>
-      <Portal.Host>
+      <PortalProvider>
         <Stack.Navigator initialRouteName="Map" screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
           {screens.map(([name, component]) => <Stack.Screen key={name} name={name} component={component} />)}
         </Stack.Navigator>
-      </Portal.Host>
+      </PortalProvider>
       {ready && effects.map((useIt, index) => <Effect key={index} useIt={useIt} />)}
     </NavigationContainer>
   )

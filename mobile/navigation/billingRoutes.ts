@@ -1,4 +1,4 @@
-import type { CarClass } from '@hvilina/types'
+import type { CarClass } from '@hvilina/types/driver'
 import useResendPurchases from '@/hooks/billing/useResendPurchases'
 import AddCardScreen from '@/screens/billing/AddCardScreen'
 import BonusesScreen from '@/screens/billing/BonusesScreen'

@@ -1,5 +1,5 @@
 import type { Scheme } from '@hvilina/theme'
-import type { CarClass, Point, Zone } from '@hvilina/types'
+import type { CarClass, Point, Zone } from '@hvilina/types/driver'
 
 interface Marker extends Point {
   id: string

@@ -1,4 +1,4 @@
-import type { Notice } from '@hvilina/types'
+import type { Notice } from '@hvilina/types/driver'
 
 export type NoticeHandler = (notice: Notice) => void
 

@@ -1,4 +1,4 @@
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 
 export interface Position {
   /** Asks the user, where the system still allows asking. */

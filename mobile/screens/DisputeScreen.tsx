@@ -1,4 +1,4 @@
-import type { Dispute, Rental } from '@hvilina/types'
+import type { Dispute, Rental } from '@hvilina/types/driver'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import DisputeCard from '@/components/dispute/DisputeCard'

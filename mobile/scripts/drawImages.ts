@@ -1,6 +1,6 @@
 // Draws the app's icons, splash image and map markers into assets/. Run it after a change to the marks in @hvilina/theme.
 import { DESTINATION_PIN, drawCarPin, LOGO, palettes, PIN, type PinDrawing, POSITION_PIN, START_PIN } from '@hvilina/theme'
-import { CAR_CLASSES } from '@hvilina/types'
+import { CAR_CLASSES } from '@hvilina/types/driver'
 import sharp, { type Sharp } from 'sharp'
 
 const SHADOW_ROOM = 8

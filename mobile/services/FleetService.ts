@@ -1,4 +1,4 @@
-import { type Car, fleetApi, toRequest } from '@hvilina/types'
+import { type Car, fleetApi, toRequest } from '@hvilina/types/driver'
 import { send } from './apiClient'
 import { KEPT_OFFLINE } from './offlineCache'
 import { queryOf } from './queries'
@@ -19,4 +19,5 @@ const fetchCars = async (): Promise<Car[]> => {
   return last.cars
 }
 
-export const carsQuery = { ...queryOf(fleetApi.cars), ...KEPT_OFFLINE, queryFn: fetchCars }
+// The ETag says whether the list has changed, so react-query need not compare it car by car.
+export const carsQuery = { ...queryOf(fleetApi.cars), ...KEPT_OFFLINE, queryFn: fetchCars, structuralSharing: false }

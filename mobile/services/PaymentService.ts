@@ -1,4 +1,4 @@
-import { accountApi, cardApi, debtApi, rentalApi, type User } from '@hvilina/types'
+import { accountApi, cardApi, debtApi, rentalApi, type User } from '@hvilina/types/driver'
 import { call } from './apiClient'
 import { refresh } from './queries'
 

@@ -1,5 +1,5 @@
 import { isActive } from '@hvilina/rules'
-import { type CommandName, type Rental, rentalApi, type ReplyOf, type Verdict } from '@hvilina/types'
+import { type CommandName, type Rental, rentalApi, type ReplyOf, type Verdict } from '@hvilina/types/driver'
 import { queryOptions } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { call } from './apiClient'

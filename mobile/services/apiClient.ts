@@ -1,4 +1,4 @@
-import { apiErrorSchema, type CallArgs, type Endpoint, type ReplyOf, toRequest } from '@hvilina/types'
+import { type CallArgs, driverErrorSchema, type Endpoint, type ReplyOf, toRequest } from '@hvilina/types/driver'
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import axiosRetry from 'axios-retry'
 import { i18n } from '@/lang/i18n'
@@ -33,7 +33,7 @@ export const setSession = (next: Session | null): void => {
 }
 
 // A newer server may know codes that this build does not, and its message still holds.
-const refusalSchema = apiErrorSchema.extend({ code: apiErrorSchema.shape.code.catch('server_error') })
+const refusalSchema = driverErrorSchema.extend({ code: driverErrorSchema.shape.code.catch('server_error') })
 
 const failureOf = ({ code, response }: AxiosError): Failure =>
   new Failure(refusalSchema.safeParse(response?.data).data ?? (code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable'))

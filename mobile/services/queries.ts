@@ -1,4 +1,4 @@
-import { type CallArgs, type Endpoint, fleetApi, helpApi, type ReplyOf, systemApi } from '@hvilina/types'
+import { type CallArgs, type Endpoint, fleetApi, helpApi, type ReplyOf, systemApi } from '@hvilina/types/driver'
 import { type DataTag, QueryClient, type QueryKey } from '@tanstack/react-query'
 import { call } from './apiClient'
 

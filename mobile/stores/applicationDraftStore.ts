@@ -1,4 +1,4 @@
-import type { PersonalDetails } from '@hvilina/types'
+import type { PersonalDetails } from '@hvilina/types/driver'
 import { createPersonalStore } from './keptStore'
 import { forgetPhotos } from './photoStore'
 

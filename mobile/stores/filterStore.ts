@@ -1,4 +1,4 @@
-import type { Car, CarClass } from '@hvilina/types'
+import type { Car, CarClass } from '@hvilina/types/driver'
 import { createKeptStore } from './keptStore'
 
 interface Filters {

@@ -1,4 +1,4 @@
-import { type Language, LANGUAGES } from '@hvilina/types'
+import { type Language, LANGUAGES } from '@hvilina/types/driver'
 import { getLocales } from 'expo-localization'
 import { i18n } from '@/lang/i18n'
 import { createKeptStore } from './keptStore'

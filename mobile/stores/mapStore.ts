@@ -1,4 +1,4 @@
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import { create } from 'zustand'
 import type { MapCamera } from '@/ports'
 

@@ -1,4 +1,4 @@
-import type { Place, Point, TariffKind } from '@hvilina/types'
+import type { Place, Point, TariffKind } from '@hvilina/types/driver'
 import { create } from 'zustand'
 
 /** A pin on the map, or a stored place with its names. */

@@ -1,4 +1,4 @@
-import { passApi, type Purchase } from '@hvilina/types'
+import { passApi, type Purchase } from '@hvilina/types/driver'
 import { call } from '@/services/apiClient'
 import { refresh } from '@/services/queries'
 import { failedWith } from '@/utils/failure'

@@ -1,4 +1,4 @@
-import { CAR_SIDES, type ProblemKind } from '@hvilina/types'
+import { CAR_SIDES, type ProblemKind } from '@hvilina/types/driver'
 import { createPersonalStore } from './keptStore'
 import { forgetPhotos } from './photoStore'
 

@@ -1,4 +1,4 @@
-import { accountApi, type User } from '@hvilina/types'
+import { accountApi, type User } from '@hvilina/types/driver'
 import { create } from 'zustand'
 import { translate } from '@/lang/i18n'
 import type { TokenStore } from '@/ports'

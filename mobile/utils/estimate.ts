@@ -1,5 +1,5 @@
 import { billOf, meterEvent, MINUTE_MS } from '@hvilina/rules'
-import type { FixPrice, Tariff } from '@hvilina/types'
+import type { FixPrice, Tariff } from '@hvilina/types/driver'
 
 export interface TripPlan {
   driveMin: number

@@ -1,14 +1,14 @@
-import type { ApiError, ErrorCode } from '@hvilina/types'
+import type { DriverError, DriverErrorCode } from '@hvilina/types/driver'
 import { translate } from '@/lang/i18n'
 
 type LocalCode = 'unreachable' | 'timeout' | 'no_position' | 'unreadable_photo'
 
 /** An error whose message is fit to show: the server's own, or one of the app's. */
 export class Failure extends Error {
-  readonly code: ErrorCode | LocalCode
-  readonly details: ApiError['details']
+  readonly code: DriverErrorCode | LocalCode
+  readonly details: DriverError['details']
 
-  constructor(cause: ApiError | LocalCode) {
+  constructor(cause: DriverError | LocalCode) {
     const refused = typeof cause === 'object'
     super(refused ? cause.message : translate(`common.failure.${cause}`))
     this.code = refused ? cause.code : cause

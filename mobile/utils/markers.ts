@@ -1,4 +1,4 @@
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import type { Translate } from '@/lang/i18n'
 import type { CarMarker } from '@/ports'
 

@@ -1,4 +1,4 @@
-import type { Charge } from '@hvilina/types'
+import type { Charge } from '@hvilina/types/driver'
 
 /** What falls to the card, once bonuses and corrections are taken off. */
 export const cardShareOf = (charge: Charge | null): number =>

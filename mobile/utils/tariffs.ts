@@ -1,4 +1,4 @@
-import { type CarClass, type Tariff, TARIFF_KINDS, type TariffKind } from '@hvilina/types'
+import { type CarClass, type Tariff, TARIFF_KINDS, type TariffKind } from '@hvilina/types/driver'
 
 export const tariffOf = (tariffs: Tariff[] | undefined, carClass: CarClass, kind: TariffKind): Tariff | undefined =>
   tariffs?.find((tariff) => tariff.class === carClass && tariff.kind === kind)

@@ -5,6 +5,8 @@ import { runTool } from '@hvilina/dev/launcher/tools'
 import { ROOT } from '@hvilina/dev/settings'
 import { expect, test } from '@playwright/test'
 
+const MOST_MEGABYTES = 6
+
 const env = {
   EXPO_NO_DOTENV: '1',
   API_URL: 'https://api.example.com',
@@ -20,20 +22,33 @@ const expo = async (folder, ...args) => {
 
 const namesIn = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort()
 
-test('the iOS and Android bundles hold the phone\'s adapters, and nothing from dev/ or test/', async () => {
-  const inExport = (file) => test.info().outputPath('export', file)
-  await expo('mobile', 'export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', inExport(''))
+const inExport = (file) => test.info().outputPath('export', file)
+const readJson = (file) => JSON.parse(readFileSync(inExport(file), 'utf8'))
+const megabytesOf = (files) => [...new Set(files)].reduce((sum, file) => sum + statSync(inExport(file)).size, 0) / 1e6
 
-  const { fileMetadata } = JSON.parse(readFileSync(inExport('metadata.json'), 'utf8'))
-  for (const platform of ['ios', 'android']) {
-    const { bundle, assets } = fileMetadata[platform]
-    const { sources } = JSON.parse(readFileSync(inExport(`${bundle}.map`), 'utf8'))
-    const ours = sources.filter((source) => source.startsWith('/') && !source.includes('/node_modules/'))
+/** Exports both platforms, and prints what each one weighs. */
+const exportBundles = async (...flags) => {
+  await expo('mobile', 'export', '-p', 'ios', '-p', 'android', ...flags, '--output-dir', inExport(''))
+  return ['ios', 'android'].map((platform) => {
+    const { bundle, assets } = readJson('metadata.json').fileMetadata[platform]
+    const [code, files] = [[bundle], assets.map((asset) => asset.path)].map(megabytesOf)
+    console.log(`${[platform, ...flags].join(' ')}: bundle ${code.toFixed(2)} MB, assets ${files.toFixed(2)} MB`)
+    return { platform, bundle, megabytes: code + files }
+  })
+}
+
+test(`a plain export's Hermes bundle and assets weigh at most ${MOST_MEGABYTES} MB on each platform`, async () => {
+  for (const { platform, bundle, megabytes } of await exportBundles()) {
+    expect(bundle).toMatch(/\.hbc$/)
+    expect(megabytes, platform).toBeLessThanOrEqual(MOST_MEGABYTES)
+  }
+})
+
+test('the iOS and Android bundles hold the phone\'s adapters, and nothing from dev/, test/ or the back office', async () => {
+  for (const { bundle } of await exportBundles('--source-maps')) {
+    const ours = readJson(`${bundle}.map`).sources.filter((source) => source.startsWith('/') && !source.includes('/node_modules/'))
     expect(ours).toContain('/mobile/device/index.ts')
-    expect(ours.filter((source) => !/^\/(mobile|packages)\//.test(source) || source.includes('__tests__'))).toEqual([])
-
-    const megabytesOf = (files) => ([...new Set(files)].reduce((sum, file) => sum + statSync(inExport(file)).size, 0) / 1e6).toFixed(2)
-    console.log(`${platform}: bundle ${megabytesOf([bundle])} MB, assets ${megabytesOf(assets.map((asset) => asset.path))} MB`)
+    expect(ours.filter((source) => !/^\/(mobile|packages)\//.test(source) || /\/(__tests__|office)\//.test(source))).toEqual([])
   }
 })
 

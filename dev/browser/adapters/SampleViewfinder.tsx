@@ -1,4 +1,4 @@
-import { CAR_SIDES } from '@hvilina/types'
+import { CAR_SIDES } from '@hvilina/types/driver'
 import { type ReactElement, useImperativeHandle } from 'react'
 import { create } from 'zustand'
 import type { ViewfinderProps } from '@/ports'

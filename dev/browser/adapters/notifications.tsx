@@ -1,4 +1,4 @@
-import type { Notice } from '@hvilina/types'
+import type { Notice } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { create } from 'zustand'
 import type { LocalNotifications, NoticeHandler } from '@/ports'

@@ -1,5 +1,5 @@
 import { LIMITS } from '@hvilina/rules'
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { type CarChange, consoleApi } from '../../console/consoleApi'
 import { Action, Choice } from './controls'

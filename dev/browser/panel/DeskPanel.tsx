@@ -1,4 +1,4 @@
-import { type Point, type Rental, rentalApi } from '@hvilina/types'
+import { type Point, type Rental, rentalApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useEffect } from 'react'
 import { createApiClient } from '../../apiClient'

@@ -1,5 +1,5 @@
 import { metresBetween, SECOND_MS } from '@hvilina/rules'
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import type { ApiClient } from '../../apiClient'
 import { LANDMARKS } from '../../city/landmarks'

@@ -1,4 +1,4 @@
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import NetInfo from '@react-native-community/netinfo'
 import { type ReactElement, useEffect } from 'react'
 import { LANDMARKS } from '../../city/landmarks'

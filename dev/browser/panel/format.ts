@@ -1,4 +1,4 @@
 import { createFormatter } from '@hvilina/format'
-import { BELARUS } from '@hvilina/types'
+import { BELARUS } from '@hvilina/types/driver'
 
 export default createFormatter('en', BELARUS)

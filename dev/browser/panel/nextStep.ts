@@ -1,5 +1,5 @@
 import { isWithin, LIMITS } from '@hvilina/rules'
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import type { Handset } from '../../handset'
 
 /** Leads a newcomer through their first ride. */

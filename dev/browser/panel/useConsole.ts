@@ -1,4 +1,4 @@
-import type { CallArgs, Endpoint, ReplyOf } from '@hvilina/types'
+import type { CallArgs, Endpoint, ReplyOf } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import { createContext, use } from 'react'
 import { type ApiClient, createApiClient } from '../../apiClient'

@@ -1,4 +1,4 @@
-import { BELARUS, CAR_CLASSES, TARIFF_KINDS } from '@hvilina/types'
+import { BELARUS, CAR_CLASSES, TARIFF_KINDS } from '@hvilina/types/driver'
 
 const GOLDEN_ANGLE = 2.39996
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@hvilina/rules'
-import { applicationSchema } from '@hvilina/types'
+import { applicationSchema } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import TextField from '@/components/form/TextField'

@@ -1,5 +1,5 @@
 import { formatPhone } from '@hvilina/format'
-import type { User } from '@hvilina/types'
+import type { User } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Badge from '@/components/ui/Badge'

@@ -1,5 +1,5 @@
 import type { Tone } from '@hvilina/theme'
-import type { Notice, NoticeKind } from '@hvilina/types'
+import type { Notice, NoticeKind } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Badge from '@/components/ui/Badge'

@@ -1,4 +1,4 @@
-import { accountApi, type NotificationSettings, notificationSettingsSchema } from '@hvilina/types'
+import { accountApi, type NotificationSettings, notificationSettingsSchema } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'

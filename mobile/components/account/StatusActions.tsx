@@ -1,4 +1,4 @@
-import type { User } from '@hvilina/types'
+import type { User } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Button from '@/components/ui/Button'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'

@@ -1,4 +1,4 @@
-import type { User } from '@hvilina/types'
+import type { User } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Card from '@/components/ui/Card'
 import Icon from '@/components/ui/Icon'

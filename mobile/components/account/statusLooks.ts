@@ -1,5 +1,5 @@
 import type { Tone } from '@hvilina/theme'
-import type { UserStatus } from '@hvilina/types'
+import type { UserStatus } from '@hvilina/types/driver'
 import type { IconName } from '@/components/ui/Icon'
 
 const STATUS_LOOKS: Record<UserStatus, { icon: IconName, tone: Tone }> = {

@@ -1,4 +1,4 @@
-import type { Charge, Payment } from '@hvilina/types'
+import type { Charge, Payment } from '@hvilina/types/driver'
 import { Fragment, type ReactElement } from 'react'
 import Banner from '@/components/ui/Banner'
 import Card from '@/components/ui/Card'

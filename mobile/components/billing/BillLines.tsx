@@ -1,6 +1,6 @@
-import type { BillLine } from '@hvilina/types'
+import type { BillLine } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
-import { Divider } from 'react-native-paper'
+import Divider from '@/components/ui/Divider'
 import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
 import Figure from './Figure'
@@ -29,7 +29,7 @@ const BillLines = ({ lines, costTotal, bonusUsed }: BillLinesProps): ReactElemen
   return (
     <>
       {lines.map((line) => <Line key={line.kind} line={line} />)}
-      {lines.length > 0 && <Divider bold />}
+      {lines.length > 0 && <Divider />}
       <Figure label={t('billing.bill.total')} value={format.amount(costTotal)} />
       {bonusUsed > 0 && <Figure tone="success" label={t('billing.bill.bonuses')} value={format.amount(-bonusUsed)} />}
     </>

@@ -1,5 +1,5 @@
 import { cardName } from '@hvilina/format'
-import type { Charge } from '@hvilina/types'
+import type { Charge } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Badge from '@/components/ui/Badge'
 import useT from '@/hooks/useT'

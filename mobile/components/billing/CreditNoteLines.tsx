@@ -1,4 +1,4 @@
-import type { Credit } from '@hvilina/types'
+import type { Credit } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'

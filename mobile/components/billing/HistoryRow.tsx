@@ -1,5 +1,5 @@
 import { isActive } from '@hvilina/rules'
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CarDrawing from '@/components/car/CarDrawing'

@@ -1,8 +1,8 @@
-import type { Paper } from '@hvilina/types'
+import type { Paper } from '@hvilina/types/driver'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Divider } from 'react-native-paper'
 import Card from '@/components/ui/Card'
+import Divider from '@/components/ui/Divider'
 import Logo from '@/components/ui/Logo'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
@@ -29,12 +29,12 @@ const PaperCard = ({ title, paper: { issuedAt, seller, vatPct, vat }, children }
           <Text variant="caption">{format.dateTime(issuedAt)}</Text>
         </View>
       </Row>
-      <Divider bold />
+      <Divider />
       {children}
       {vatPct > 0
         ? <Figure tone="muted" label={t('billing.receipt.vat', { percent: format.number(vatPct) })} value={format.money(vat)} />
         : <Text tone="muted">{t('billing.receipt.noVat')}</Text>}
-      <Divider bold />
+      <Divider />
       <Text variant="caption" selectable>
         {[seller.name, t('billing.receipt.taxId', { taxId: seller.taxId }), seller.address, seller.email].join('\n')}
       </Text>

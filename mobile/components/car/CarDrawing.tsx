@@ -1,5 +1,5 @@
 import { CLASS_TONES, fixedColours, palettes } from '@hvilina/theme'
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { type DimensionValue, View } from 'react-native'
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg'

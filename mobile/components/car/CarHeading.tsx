@@ -1,5 +1,5 @@
 import { CLASS_TONES } from '@hvilina/theme'
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Badge from '@/components/ui/Badge'

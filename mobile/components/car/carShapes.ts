@@ -1,4 +1,4 @@
-import type { CarBody } from '@hvilina/types'
+import type { CarBody } from '@hvilina/types/driver'
 
 export const CANVAS = { width: 200, height: 76, ground: 70 } as const
 

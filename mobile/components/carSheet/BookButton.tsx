@@ -1,5 +1,5 @@
 import { bookingObstacle } from '@hvilina/rules'
-import type { Car, Tariff } from '@hvilina/types'
+import type { Car, Tariff } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Banner from '@/components/ui/Banner'
 import Button, { type ButtonProps } from '@/components/ui/Button'

@@ -1,4 +1,4 @@
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import QueryView from '@/components/layout/QueryView'
 import useBook from '@/hooks/map/useBook'

@@ -1,4 +1,4 @@
-import type { CarClass, FixPrice, Tariff } from '@hvilina/types'
+import type { CarClass, FixPrice, Tariff } from '@hvilina/types/driver'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Badge from '@/components/ui/Badge'

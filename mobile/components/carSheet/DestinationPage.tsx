@@ -1,4 +1,4 @@
-import { fleetApi } from '@hvilina/types'
+import { fleetApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'

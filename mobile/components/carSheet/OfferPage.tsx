@@ -1,4 +1,4 @@
-import type { Car, Tariff } from '@hvilina/types'
+import type { Car, Tariff } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import DebtBanner from '@/components/billing/DebtBanner'

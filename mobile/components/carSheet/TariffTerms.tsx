@@ -1,5 +1,5 @@
 import { fixAllowanceMin, LIMITS } from '@hvilina/rules'
-import type { Tariff } from '@hvilina/types'
+import type { Tariff } from '@hvilina/types/driver'
 import type { ReactNode } from 'react'
 import Text from '@/components/ui/Text'
 import type { FixOffer } from '@/hooks/map/useFixOffer'

@@ -1,4 +1,4 @@
-import type { FixPrice, Tariff } from '@hvilina/types'
+import type { FixPrice, Tariff } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Text from '@/components/ui/Text'

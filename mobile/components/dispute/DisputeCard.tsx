@@ -1,4 +1,4 @@
-import type { CreditNote, Dispute } from '@hvilina/types'
+import type { CreditNote, Dispute } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CreditNoteLines from '@/components/billing/CreditNoteLines'

@@ -1,4 +1,4 @@
-import { DISPUTE_TEXT_LENGTH, disputeApi } from '@hvilina/types'
+import { DISPUTE_TEXT_LENGTH, disputeApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import ChoiceRow from '@/components/form/ChoiceRow'

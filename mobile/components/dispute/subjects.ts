@@ -1,5 +1,5 @@
 import type { Formatter } from '@hvilina/format'
-import type { Dispute, Rental } from '@hvilina/types'
+import type { Dispute, Rental } from '@hvilina/types/driver'
 import { translate } from '@/lang/i18n'
 
 /** What can be disputed: the trip, or one of its fines. */

@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@hvilina/types'
+import { LANGUAGES } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Card from '@/components/ui/Card'
 import useT from '@/hooks/useT'

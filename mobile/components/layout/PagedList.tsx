@@ -1,4 +1,4 @@
-import type { Page } from '@hvilina/types'
+import type { Page } from '@hvilina/types/driver'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'

@@ -1,5 +1,5 @@
 import { metresBetween } from '@hvilina/rules'
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CarDrawing from '@/components/car/CarDrawing'

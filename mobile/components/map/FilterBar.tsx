@@ -1,5 +1,5 @@
 import { CLASS_GLYPHS, CLASS_TONES } from '@hvilina/theme'
-import { CAR_CLASSES, type CarClass } from '@hvilina/types'
+import { CAR_CLASSES, type CarClass } from '@hvilina/types/driver'
 import { type ReactElement, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'

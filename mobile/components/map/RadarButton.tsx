@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@hvilina/rules'
-import { radarApi } from '@hvilina/types'
+import { radarApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import RoundButton from '@/components/ui/RoundButton'

@@ -1,5 +1,5 @@
 import { LIMITS } from '@hvilina/rules'
-import { CAR_CLASSES, type Radar, radarApi } from '@hvilina/types'
+import { CAR_CLASSES, type Radar, radarApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'

@@ -2,8 +2,8 @@ import { fixedColours } from '@hvilina/theme'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Overlay from '@/components/ui/Overlay'
 import RoundButton from '@/components/ui/RoundButton'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
@@ -34,7 +34,7 @@ const CameraOverlay = ({ title, facing, onPhoto, onClose }: CameraOverlayProps):
   useAndroidBack(onClose)
 
   return (
-    <Portal>
+    <Overlay>
       <View role="dialog" aria-modal aria-label={title} style={[styles.overlay, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap={12} style={styles.header}>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -45,7 +45,7 @@ const CameraOverlay = ({ title, facing, onPhoto, onClose }: CameraOverlayProps):
           <View style={[styles.disc, waiting && styles.waiting]} />
         </Touchable>
       </View>
-    </Portal>
+    </Overlay>
   )
 }
 

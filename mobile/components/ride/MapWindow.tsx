@@ -1,4 +1,4 @@
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CarDrawing from '@/components/car/CarDrawing'

@@ -1,4 +1,4 @@
-import { NOTE_MAX_LENGTH, problemKindSchema } from '@hvilina/types'
+import { NOTE_MAX_LENGTH, problemKindSchema } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import ChoiceRow from '@/components/form/ChoiceRow'
 import TextField from '@/components/form/TextField'

@@ -1,6 +1,6 @@
 import { formatPhone } from '@hvilina/format'
 import { LIMITS } from '@hvilina/rules'
-import { accountApi } from '@hvilina/types'
+import { accountApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'

@@ -1,5 +1,5 @@
 import { parsePhone } from '@hvilina/format'
-import { accountApi } from '@hvilina/types'
+import { accountApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import TextField from '@/components/form/TextField'

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { fixedColours } from '@hvilina/theme'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GUTTER, RADIUS } from '@/config/theme'
+import { onAndroidBack } from '@/hooks/navigation/useAndroidBack'
 import useColours from '@/hooks/useColours'
 import useT from '@/hooks/useT'
 import Button from './Button'
+import Overlay from './Overlay'
 import Text from './Text'
 
 interface DialogProps {
@@ -25,14 +27,24 @@ interface DialogProps {
 const Dialog = ({ title, text, children, confirmLabel, onConfirm, cancelLabel, onCancel, danger, busy }: DialogProps): ReactElement => {
   const t = useT()
   const { surface } = useColours()
-  const { height } = useSafeAreaFrame()
   const { top, bottom } = useSafeAreaInsets()
-  // In pixels: on iOS Paper nests two views, and a percentage on the inner one would be a share of the dialog's own height.
-  const maxHeight = height - top - bottom - 2 * GUTTER
+  useEffect(() => onAndroidBack(onCancel), [onCancel])
   return (
-    <Portal>
-      <Modal visible onDismiss={onCancel} overlayAccessibilityLabel={t('common.dismiss')} contentContainerStyle={styles.frame}>
-        <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, { maxHeight, backgroundColor: surface }]}>
+    <Overlay>
+      <View
+        accessibilityViewIsModal
+        aria-live="polite"
+        onAccessibilityEscape={onCancel}
+        style={[styles.frame, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          importantForAccessibility="no"
+          onPress={() => onCancel()}
+          style={styles.scrim}
+        />
+        <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, { backgroundColor: surface }]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <Text variant="title" role="heading">{title}</Text>
             {text ? <Text tone="muted">{text}</Text> : null}
@@ -45,14 +57,15 @@ const Dialog = ({ title, text, children, confirmLabel, onConfirm, cancelLabel, o
             </View>
           </ScrollView>
         </View>
-      </Modal>
-    </Portal>
+      </View>
+    </Overlay>
   )
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: '92%', maxWidth: 400, borderRadius: RADIUS.sheet },
-  dialog: { borderRadius: RADIUS.sheet, overflow: 'hidden' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: fixedColours.scrim },
+  dialog: { flexShrink: 1, width: '92%', maxWidth: 400, borderRadius: RADIUS.sheet, overflow: 'hidden' },
   content: { gap: 12, padding: GUTTER, paddingTop: 24, paddingBottom: 12 },
   buttons: { gap: 4, marginTop: 4 },
 })

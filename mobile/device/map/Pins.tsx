@@ -1,5 +1,5 @@
 import { PIN } from '@hvilina/theme'
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import { memo, type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Marker } from 'react-native-maps'

@@ -1,6 +1,6 @@
 import { polygonsOf } from '@hvilina/rules'
 import { palettes, type Scheme } from '@hvilina/theme'
-import type { Zone } from '@hvilina/types'
+import type { Zone } from '@hvilina/types/driver'
 import { memo, type ReactElement } from 'react'
 import { Polygon } from 'react-native-maps'
 import { toLatLng } from './geometry'

@@ -1,4 +1,4 @@
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import type { LatLng, Region } from 'react-native-maps'
 import type { MapCamera, Viewport } from '@/ports'
 

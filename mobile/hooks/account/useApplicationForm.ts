@@ -1,6 +1,6 @@
 import { wallTime } from '@hvilina/format'
 import { applicationFaults, LIMITS } from '@hvilina/rules'
-import type { Application, PersonalDetails, User } from '@hvilina/types'
+import type { Application, PersonalDetails, User } from '@hvilina/types/driver'
 import { useState } from 'react'
 import useSettings from '@/hooks/useSettings'
 import useT from '@/hooks/useT'

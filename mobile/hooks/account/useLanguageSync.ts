@@ -1,4 +1,4 @@
-import { accountApi, type Language } from '@hvilina/types'
+import { accountApi, type Language } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import useMe from '@/hooks/useMe'

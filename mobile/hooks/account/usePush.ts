@@ -1,4 +1,4 @@
-import { accountApi, noticeApi, rentalApi } from '@hvilina/types'
+import { accountApi, noticeApi, rentalApi } from '@hvilina/types/driver'
 import { useEffect } from 'react'
 import useAdapters from '@/hooks/useAdapters'
 import { refresh } from '@/services/queries'

@@ -1,4 +1,4 @@
-import { noticeApi } from '@hvilina/types'
+import { noticeApi } from '@hvilina/types/driver'
 import usePages from '@/hooks/usePages'
 
 /** Counts no further than the inbox's first page. */

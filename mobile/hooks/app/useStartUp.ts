@@ -1,9 +1,9 @@
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium'
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold'
-import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold'
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import * as Font from 'expo-font'
 import { useEffect, useState } from 'react'
+import Manrope_500Medium from '@/assets/fonts/Manrope_500Medium.ttf'
+import Manrope_700Bold from '@/assets/fonts/Manrope_700Bold.ttf'
+import Manrope_800ExtraBold from '@/assets/fonts/Manrope_800ExtraBold.ttf'
+import { Glyph } from '@/components/ui/Icon'
 import type { Adapters } from '@/ports'
 import { setAddress } from '@/services/apiClient'
 import { watchConnectivity } from '@/services/connectivity'
@@ -16,7 +16,7 @@ const startUp = async ({ apiUrl, tokenStore }: Adapters): Promise<void> => {
   setAddress(apiUrl)
   watchConnectivity()
   await Promise.allSettled([
-    Font.loadAsync({ Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, ...MaterialCommunityIcons.font }),
+    Font.loadAsync({ Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, ...Glyph.font }),
     restoreStores(),
     restoreSession(tokenStore).then(restoreQueries),
   ])

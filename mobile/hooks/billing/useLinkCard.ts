@@ -1,5 +1,5 @@
 import { cardName } from '@hvilina/format'
-import { cardApi, type Card, type NewCard } from '@hvilina/types'
+import { cardApi, type Card, type NewCard } from '@hvilina/types/driver'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import useAppNavigation, { type RouteParams } from '@/hooks/navigation/useAppNavigation'
 import useGoOn from '@/hooks/navigation/useGoOn'

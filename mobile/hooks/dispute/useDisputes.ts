@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@hvilina/rules'
-import { accountApi, type Dispute, disputeApi, rentalApi } from '@hvilina/types'
+import { accountApi, type Dispute, disputeApi, rentalApi } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { queryOf, refresh } from '@/services/queries'

@@ -1,4 +1,4 @@
-import { accountApi, type BookingRequest, fleetApi, passApi, rentalApi } from '@hvilina/types'
+import { accountApi, type BookingRequest, fleetApi, passApi, rentalApi } from '@hvilina/types/driver'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { call } from '@/services/apiClient'
 import { refresh } from '@/services/queries'

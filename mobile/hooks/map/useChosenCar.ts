@@ -1,4 +1,4 @@
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { carsQuery } from '@/services/FleetService'

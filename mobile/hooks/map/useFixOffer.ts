@@ -1,5 +1,5 @@
 import { LIMITS, MINUTE_MS, quoteFix } from '@hvilina/rules'
-import { type Car, type FixPrice, type Quote, rentalApi } from '@hvilina/types'
+import { type Car, type FixPrice, type Quote, rentalApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import useMe from '@/hooks/useMe'
 import useTariffs from '@/hooks/useTariffs'

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@hvilina/rules'
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import { useIsFocused } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'

@@ -1,5 +1,5 @@
 import { isWithin } from '@hvilina/rules'
-import type { Car, Point } from '@hvilina/types'
+import type { Car, Point } from '@hvilina/types/driver'
 import { useEffect, useEffectEvent, useMemo } from 'react'
 import useSettings from '@/hooks/useSettings'
 import type { MapCamera } from '@/ports'

@@ -1,4 +1,4 @@
-import type { CarClass } from '@hvilina/types'
+import type { CarClass } from '@hvilina/types/driver'
 import usePasses from '@/hooks/usePasses'
 
 /** The minutes that the user's active Passes of a class have left. */

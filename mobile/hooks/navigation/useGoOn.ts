@@ -1,5 +1,5 @@
 import { bookingObstacle } from '@hvilina/rules'
-import { accountApi, type User } from '@hvilina/types'
+import { accountApi, type User } from '@hvilina/types/driver'
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { queryClient, queryOf } from '@/services/queries'

@@ -1,5 +1,5 @@
 import { isWithin, LIMITS } from '@hvilina/rules'
-import { rentalApi } from '@hvilina/types'
+import { rentalApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import type { ActiveRental } from '@/models/ride/activeRental'

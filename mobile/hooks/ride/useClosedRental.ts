@@ -1,5 +1,5 @@
 import { isActive, SECOND_MS } from '@hvilina/rules'
-import { accountApi, type ChargeStatus, type Rental, rentalApi } from '@hvilina/types'
+import { accountApi, type ChargeStatus, type Rental, rentalApi } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { queryOf, refresh } from '@/services/queries'

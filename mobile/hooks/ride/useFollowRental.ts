@@ -1,4 +1,4 @@
-import { accountApi, fleetApi, passApi, rentalApi } from '@hvilina/types'
+import { accountApi, fleetApi, passApi, rentalApi } from '@hvilina/types/driver'
 import { CommonActions, type NavigationAction, type NavigationState, useNavigation } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import useCurrentRental from '@/hooks/useCurrentRental'

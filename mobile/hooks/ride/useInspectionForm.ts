@@ -1,4 +1,4 @@
-import { CAR_SIDES, type Inspection } from '@hvilina/types'
+import { CAR_SIDES, type Inspection } from '@hvilina/types/driver'
 import useT from '@/hooks/useT'
 import { useKeptPhoto } from '@/stores/photoStore'
 import { photoSlotOf, useDraft } from '@/stores/rentalDraftStore'

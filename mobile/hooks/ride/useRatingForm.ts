@@ -1,4 +1,4 @@
-import { type Rating, type Rental, rentalApi } from '@hvilina/types'
+import { type Rating, type Rental, rentalApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { call } from '@/services/apiClient'

@@ -1,5 +1,5 @@
 import { isWithin } from '@hvilina/rules'
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import { useState } from 'react'
 import type { MapCamera } from '@/ports'
 

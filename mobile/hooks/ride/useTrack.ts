@@ -1,4 +1,4 @@
-import { type Point, type Rental, rentalApi } from '@hvilina/types'
+import { type Point, type Rental, rentalApi } from '@hvilina/types/driver'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { queryOf } from '@/services/queries'

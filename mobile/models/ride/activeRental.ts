@@ -1,5 +1,5 @@
 import { LIMITS, MINUTE_MS, tripMs } from '@hvilina/rules'
-import type { Bill, Point, Rental } from '@hvilina/types'
+import type { Bill, Point, Rental } from '@hvilina/types/driver'
 
 /**
  * A booking or a trip, less what time alone changes: the phone works the bill out by itself.

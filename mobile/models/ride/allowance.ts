@@ -1,5 +1,5 @@
 import { billOf, DAY_MS, fixAllowanceMin, MINUTE_MS, tripMs } from '@hvilina/rules'
-import type { Meter } from '@hvilina/types'
+import type { Meter } from '@hvilina/types/driver'
 
 /** Time that a trip's tariff has already paid for. */
 export interface Allowance {

@@ -1,5 +1,5 @@
 import { isTrip } from '@hvilina/rules'
-import type { CommandName, Verdict } from '@hvilina/types'
+import type { CommandName, Verdict } from '@hvilina/types/driver'
 import { failedWith } from '@/utils/failure'
 import type { ActiveRental } from './activeRental'
 

@@ -1,5 +1,5 @@
 import { happened, LIMITS, MINUTE_MS, SECOND_MS, waitingOf } from '@hvilina/rules'
-import type { Meter } from '@hvilina/types'
+import type { Meter } from '@hvilina/types/driver'
 
 interface WaitingPhase {
   /** `stopped` is the time for the inspection; `unbilled` follows an unlock that the car left unanswered. */

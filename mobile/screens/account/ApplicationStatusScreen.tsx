@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@hvilina/rules'
-import type { User } from '@hvilina/types'
+import type { User } from '@hvilina/types/driver'
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'

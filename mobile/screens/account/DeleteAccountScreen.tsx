@@ -1,4 +1,4 @@
-import { accountApi } from '@hvilina/types'
+import { accountApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import DebtBanner from '@/components/billing/DebtBanner'

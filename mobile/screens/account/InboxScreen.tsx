@@ -1,4 +1,4 @@
-import { type Notice, noticeApi } from '@hvilina/types'
+import { type Notice, noticeApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useEffect } from 'react'
 import NoticeRow from '@/components/account/NoticeRow'

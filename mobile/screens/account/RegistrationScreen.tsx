@@ -1,5 +1,5 @@
 import { LIMITS } from '@hvilina/rules'
-import { accountApi, type User } from '@hvilina/types'
+import { accountApi, type User } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import ApplicationFields from '@/components/account/ApplicationFields'

@@ -1,4 +1,4 @@
-import { type Session, sessionApi } from '@hvilina/types'
+import { type Session, sessionApi } from '@hvilina/types/driver'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import QueryView from '@/components/layout/QueryView'

@@ -1,4 +1,4 @@
-import { bonusApi, type BonusEntry } from '@hvilina/types'
+import { bonusApi, type BonusEntry } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import BalanceCard from '@/components/billing/bonuses/BalanceCard'

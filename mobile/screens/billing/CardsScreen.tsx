@@ -1,4 +1,4 @@
-import { type Card as BankCard, cardApi } from '@hvilina/types'
+import { type Card as BankCard, cardApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import CardPicture from '@/components/billing/cards/CardPicture'

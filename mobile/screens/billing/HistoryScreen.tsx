@@ -1,4 +1,4 @@
-import { type Rental, rentalApi } from '@hvilina/types'
+import { type Rental, rentalApi } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import DebtBanner from '@/components/billing/DebtBanner'

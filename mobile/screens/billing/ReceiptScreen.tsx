@@ -1,9 +1,8 @@
 import { formatPlate } from '@hvilina/format'
-import { type LaterPaper, type Receipt, receiptApi } from '@hvilina/types'
+import { type LaterPaper, type Receipt, receiptApi } from '@hvilina/types/driver'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { Divider } from 'react-native-paper'
 import BillLines from '@/components/billing/BillLines'
 import CreditNoteLines from '@/components/billing/CreditNoteLines'
 import Figure from '@/components/billing/Figure'
@@ -11,6 +10,7 @@ import PaperCard from '@/components/billing/PaperCard'
 import QueryView from '@/components/layout/QueryView'
 import Screen from '@/components/layout/Screen'
 import Button from '@/components/ui/Button'
+import Divider from '@/components/ui/Divider'
 import Text from '@/components/ui/Text'
 import useAdapters from '@/hooks/useAdapters'
 import useFormat from '@/hooks/useFormat'
@@ -36,7 +36,7 @@ const TripReceipt = ({ receipt }: { receipt: Receipt }): ReactElement => {
       {receipt.startedAt !== null && (
         <Figure tone="muted" label={t('billing.receipt.distance')} value={format.distance(receipt.distanceKm * 1000)} />
       )}
-      <Divider bold />
+      <Divider />
       <BillLines {...receipt} />
       <Figure label={t('billing.bill.byCard')} value={format.money(receipt.cash)} />
     </PaperCard>

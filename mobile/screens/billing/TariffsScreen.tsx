@@ -1,4 +1,4 @@
-import { CAR_CLASSES, type CarClass, TARIFF_KINDS, type TariffKind } from '@hvilina/types'
+import { CAR_CLASSES, type CarClass, TARIFF_KINDS, type TariffKind } from '@hvilina/types/driver'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import BuyPassButton from '@/components/billing/tariffs/BuyPassButton'

@@ -1,5 +1,5 @@
 import { isTrip, LIMITS } from '@hvilina/rules'
-import { type ProblemKind, rentalApi } from '@hvilina/types'
+import { type ProblemKind, rentalApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import Screen from '@/components/layout/Screen'

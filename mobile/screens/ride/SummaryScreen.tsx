@@ -1,6 +1,6 @@
 import { formatPlate } from '@hvilina/format'
 import { HOUR_MS } from '@hvilina/rules'
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { type ReactElement, useEffect } from 'react'
 import Adjustments from '@/components/billing/Adjustments'

@@ -1,4 +1,4 @@
-import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/mobile'
+import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/mobile/es6'
 
 /** A mobile number of the region in E.164, however it was typed, or null if it is none. */
 export const parsePhone = (typed: string, region: string): string | null => {

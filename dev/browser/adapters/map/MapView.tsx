@@ -1,4 +1,4 @@
-import { BELARUS } from '@hvilina/types'
+import { BELARUS } from '@hvilina/types/driver'
 import { createMap } from '@hvilina/webmap'
 import type L from 'leaflet'
 import { type CSSProperties, type ReactElement, useCallback, useState } from 'react'

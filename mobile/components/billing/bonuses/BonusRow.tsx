@@ -1,4 +1,4 @@
-import type { BonusEntry, BonusReason } from '@hvilina/types'
+import type { BonusEntry, BonusReason } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/ui/Card'

@@ -1,4 +1,4 @@
-import { accountApi, bonusApi, PROMO_MAX_LENGTH } from '@hvilina/types'
+import { accountApi, bonusApi, PROMO_MAX_LENGTH } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { Keyboard } from 'react-native'

@@ -1,6 +1,6 @@
 import { cardExpiry } from '@hvilina/format'
 import { palettes } from '@hvilina/theme'
-import type { Card } from '@hvilina/types'
+import type { Card } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg'

@@ -1,5 +1,5 @@
 import { cardExpiry, cardName } from '@hvilina/format'
-import { type Card, cardApi } from '@hvilina/types'
+import { type Card, cardApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'

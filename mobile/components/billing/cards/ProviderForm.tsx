@@ -1,4 +1,4 @@
-import { cardApi, type NewCard, newCardSchema } from '@hvilina/types'
+import { cardApi, type NewCard, newCardSchema } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet } from 'react-native'

@@ -1,4 +1,4 @@
-import type { Tariff } from '@hvilina/types'
+import type { Tariff } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Button from '@/components/ui/Button'
 import usePurchase from '@/hooks/billing/usePurchase'

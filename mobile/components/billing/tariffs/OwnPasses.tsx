@@ -1,5 +1,5 @@
 import { CLASS_TONES } from '@hvilina/theme'
-import type { Pass } from '@hvilina/types'
+import type { Pass } from '@hvilina/types/driver'
 import type { ReactElement, ReactNode } from 'react'
 import Badge from '@/components/ui/Badge'
 import Banner from '@/components/ui/Banner'

@@ -1,10 +1,10 @@
 import { fixPriceFor, LIMITS } from '@hvilina/rules'
 import { CLASS_TONES } from '@hvilina/theme'
-import type { Tariff } from '@hvilina/types'
+import type { Tariff } from '@hvilina/types/driver'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Divider } from 'react-native-paper'
 import Card from '@/components/ui/Card'
+import Divider from '@/components/ui/Divider'
 import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
@@ -85,7 +85,7 @@ const TariffCard = ({ tariff, children }: { tariff: Tariff, children?: ReactNode
         </View>
       </Row>
       <Text>{t(`billing.tariffs.about.${tariff.kind}`, fixLimits)}</Text>
-      <Divider bold />
+      <Divider />
       {details.map(([label, value]) => <Figure key={label} tone="muted" label={label} value={value} />)}
       {children ? <View style={styles.action}>{children}</View> : null}
     </Card>

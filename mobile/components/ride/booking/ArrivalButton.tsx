@@ -1,5 +1,5 @@
 import { isWithin, LIMITS, metresBetween, SECOND_MS } from '@hvilina/rules'
-import { type Point, rentalApi } from '@hvilina/types'
+import { type Point, rentalApi } from '@hvilina/types/driver'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import Button from '@/components/ui/Button'

@@ -1,5 +1,5 @@
 import { billOf } from '@hvilina/rules'
-import { rentalApi } from '@hvilina/types'
+import { rentalApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import Button from '@/components/ui/Button'

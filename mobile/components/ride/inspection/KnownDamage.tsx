@@ -1,4 +1,4 @@
-import { helpApi } from '@hvilina/types'
+import { helpApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import Button from '@/components/ui/Button'

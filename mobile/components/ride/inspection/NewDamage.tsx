@@ -1,4 +1,4 @@
-import { NOTE_MAX_LENGTH } from '@hvilina/types'
+import { NOTE_MAX_LENGTH } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ChoiceRow from '@/components/form/ChoiceRow'

@@ -1,4 +1,4 @@
-import { CAR_SIDES } from '@hvilina/types'
+import { CAR_SIDES } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import PhotoSlot from '@/components/photo/PhotoSlot'

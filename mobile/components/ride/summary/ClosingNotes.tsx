@@ -1,5 +1,5 @@
 import { LIMITS } from '@hvilina/rules'
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import Banner from '@/components/ui/Banner'
 import useFormat from '@/hooks/useFormat'

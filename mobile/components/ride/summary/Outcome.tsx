@@ -1,4 +1,4 @@
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import ChargeBadge from '@/components/billing/ChargeBadge'

@@ -1,4 +1,4 @@
-import { NOTE_MAX_LENGTH } from '@hvilina/types'
+import { NOTE_MAX_LENGTH } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import TextField from '@/components/form/TextField'
 import Button from '@/components/ui/Button'

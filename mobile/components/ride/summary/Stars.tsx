@@ -1,8 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { fixedColours } from '@hvilina/theme'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import Icon from '@/components/ui/Icon'
+import Icon, { Glyph } from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Touchable from '@/components/ui/Touchable'
 import useT from '@/hooks/useT'
@@ -24,7 +23,7 @@ const Stars = ({ value, onChange }: { value: number, onChange: (stars: number) =
           style={styles.star}
         >
           {count <= value
-            ? <MaterialCommunityIcons name="star" size={SIZE} color={fixedColours.star} aria-hidden />
+            ? <Glyph name="star" size={SIZE} color={fixedColours.star} aria-hidden />
             : <Icon name="star-outline" size={SIZE} tone="outline" />}
         </Touchable>
       ))}

@@ -1,4 +1,4 @@
-import type { Rental } from '@hvilina/types'
+import type { Rental } from '@hvilina/types/driver'
 import { type ReactNode, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CityMap from '@/components/map/CityMap'

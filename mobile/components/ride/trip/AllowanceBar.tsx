@@ -1,6 +1,6 @@
 import { stopwatch } from '@hvilina/format'
 import { startedMinutes } from '@hvilina/rules'
-import type { Terms } from '@hvilina/types'
+import type { Terms } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import Card from '@/components/ui/Card'

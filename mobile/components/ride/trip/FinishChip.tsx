@@ -1,5 +1,5 @@
 import { metresToFinish, toZoneMap, zoneRefusal } from '@hvilina/rules'
-import type { Point } from '@hvilina/types'
+import type { Point } from '@hvilina/types/driver'
 import { type ReactNode, useMemo } from 'react'
 import Chip from '@/components/ui/Chip'
 import useFormat from '@/hooks/useFormat'

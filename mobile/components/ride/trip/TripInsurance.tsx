@@ -1,4 +1,4 @@
-import { rentalApi } from '@hvilina/types'
+import { rentalApi } from '@hvilina/types/driver'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import InsuranceRow from '@/components/car/InsuranceRow'
