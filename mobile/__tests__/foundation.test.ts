@@ -1,3 +1,4 @@
+import { metresBetween } from '@hvilina/rules'
 import { accountApi, fleetApi, rentalApi } from '@hvilina/types/driver'
 import be from '@/lang/be'
 import en from '@/lang/en'
@@ -6,6 +7,7 @@ import ru from '@/lang/ru'
 import { call, send, setAddress, setSession } from '@/services/apiClient'
 import { indexCars, markersIn } from '@/utils/clusters'
 import { estimate } from '@/utils/estimate'
+import { nearestCar, nearestFirst } from '@/utils/nearby'
 import { carsOf, TARIFFS } from './support/catalogue'
 import { answer, DROP, scriptedServer } from './support/scriptedServer'
 
@@ -89,6 +91,16 @@ describe('the markers of 6,500 cars', () => {
     expect(markers.length).toBeLessThan(150)
     expect(markers.reduce((sum, { count = 1 }) => sum + count, 0)).toBe(6500)
   })
+})
+
+test('the cars within a walk stand in the order of their true distances, to the metre', () => {
+  const [cars, origin] = [carsOf(6500), { lat: 53.93, lng: 27.6 }]
+  const ordered = nearestFirst(cars, origin)
+  const metres = ordered.map((car) => metresBetween(origin, car)).filter((way) => way < 3000)
+  expect(metres.length).toBeGreaterThan(500)
+  expect(metres.filter((way, index) => way < metres[index - 1] - 1)).toEqual([])
+  expect(nearestCar(cars, origin)).toBe(ordered[0])
+  expect(nearestCar(cars, origin, ordered[0].id)).toBe(ordered[1])
 })
 
 test.each([

@@ -3,9 +3,14 @@ import { BELARUS, rentalApi } from '@hvilina/types/driver'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { AccessibilityInfo, Linking, Platform } from 'react-native'
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native'
 import App from '@/App'
+import TripMeter from '@/components/ride/trip/TripMeter'
+import Card from '@/components/ui/Card'
+import ProgressBar from '@/components/ui/ProgressBar'
+import Text from '@/components/ui/Text'
 import deviceAdapters from '@/device'
+import * as colours from '@/hooks/useColours'
 import * as apiClient from '@/services/apiClient'
 import { queryClient } from '@/services/queries'
 import * as RentalService from '@/services/RentalService'
@@ -25,6 +30,7 @@ const MapView = jest.fn(() => null)
 const tokenStore = { read: async () => 'token', write: async () => {}, clear: async () => {} }
 const never = () => new Promise(() => {})
 const position = { requestPermission: async () => false, hasPermission: async () => false, current: never, watch: never }
+const adapters = { ...deviceAdapters, MapView, position, tokenStore }
 const call = jest.spyOn(apiClient, 'call')
 
 let rental
@@ -44,8 +50,15 @@ const press = async (element) => {
 const launch = async (state: 'booked' | 'driving', rest = {}) => {
   const events = [...new Set(['booked', state] as const)].map((kind) => meterEvent(kind, Date.now()))
   change({ state, events, bookedAt: events[0].at, ...rest })
-  render(<App adapters={{ ...deviceAdapters, MapView, position, tokenStore }} />)
+  render(<App adapters={adapters} />)
   await screen.findByRole('timer')
+}
+
+const launchOnMap = async () => {
+  change({ live: null })
+  apiClient.send.mockResolvedValue({ status: 200, data: [car], headers: {} })
+  render(<App adapters={adapters} />)
+  await screen.findByText('1 car free')
 }
 
 beforeEach(async () => {
@@ -103,7 +116,7 @@ test('a car that obeyed without a reply clears the error, and the new state is a
   expect(announced()).toBe('Parked')
 })
 
-test('the timer, the cost and the Pass run on without drawing the map again', async () => {
+test('the timer, the cost and the Pass run on, and nothing else is drawn again', async () => {
   await launch('driving', { passMinutes: 1 })
   fireEvent(button('End trip'), 'layout', { nativeEvent: { layout: { height: 400 } } })
   await pass(POLL_MS + SECOND_MS)
@@ -116,6 +129,33 @@ test('the timer, the cost and the Pass run on without drawing the map again', as
   expect(screen.getByText('0.60 Br')).toBeVisible()
   expect(screen.getByText('Your Pass is used up')).toBeVisible()
   expect(MapView).not.toHaveBeenCalled()
+
+  // Whatever shows asks for the colours as it is drawn, and `act` makes one drawing of the three seconds.
+  const drawn = jest.spyOn(colours, 'default')
+  await pass(POLL_MS)
+  const meter = screen.UNSAFE_getByType(TripMeter)
+  expect(drawn).toHaveBeenCalledTimes(meter.findAll(({ type }) => [Text, Card, ProgressBar].includes(type)).length)
+  drawn.mockRestore()
+})
+
+test.each([
+  ['the rental', () => launch('driving'), () => callsTo(rentalApi.current)],
+  ['the cars', launchOnMap, () => apiClient.send.mock.calls],
+])('polling %s stops in the background, and goes on as the app comes back', async (_, start, polls) => {
+  const become = (state) => act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)))
+  const pollsIn = async (ms) => {
+    const before = polls().length
+    await pass(ms)
+    return polls().length - before
+  }
+  AppState.addEventListener.mockClear()
+  await start()
+  expect(await pollsIn(MINUTE_MS)).toBeGreaterThanOrEqual(5)
+
+  await become('background')
+  expect(await pollsIn(10 * MINUTE_MS)).toBe(0)
+  await become('active')
+  expect(await pollsIn(MINUTE_MS)).toBeGreaterThanOrEqual(5)
 })
 
 test('free waiting turns into paid waiting with no word from the server', async () => {

@@ -10,10 +10,10 @@ import useFleet from '@/hooks/map/useFleet'
 const MapScreen = ({ route }: StaticScreenProps<{ carId?: string } | undefined>): ReactElement => {
   const carId = route.params?.carId
   const fleet = useFleet()
-  const chosen = useChosenCar(carId)
   const [height, setHeight] = useState(0)
   // The map turns to the car only once the sheet is up: both moving at once stutter.
   const [sheetUp, setSheetUp] = useState(false)
+  const chosen = useChosenCar(carId, sheetUp)
   const framed = sheetUp ? chosen.car : undefined
   return (
     <View style={styles.screen} onLayout={({ nativeEvent }) => setHeight((known) => nativeEvent.layout.height || known)}>

@@ -1,4 +1,4 @@
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import Supercluster from 'supercluster'
 import type { Translate } from '@/lang/i18n'
 import type { MapMarker, Viewport } from '@/ports'
@@ -10,16 +10,31 @@ const MOST_MARKERS = 145
 /** The share of the viewport that is also drawn beyond each edge, so that a short pan meets no gap. */
 const OVERSCAN = 0.15
 
-type CarIndex = Supercluster<{ car: Car }>
+const FARTHEST_ZOOM = 3
 
-export const indexCars = (cars: Car[]): CarIndex => new Supercluster<{ car: Car }>({ extent: 256, radius: 30, minZoom: 3, maxZoom: 17 })
-  .load(cars.map((car) => ({ type: 'Feature', properties: { car }, geometry: { type: 'Point', coordinates: [car.lng, car.lat] } })))
+/** From closer than this, every car has its own pin. */
+const CLOSEST_CLUSTERED_ZOOM = 17
+
+type Level = Supercluster<{ car: Car }>
+
+type CarIndex = (zoom: number) => Level
+
+/** Clusters a zoom level when it is first looked at: a list lasts one poll, and most of its levels never are. */
+export const indexCars = (cars: Car[]): CarIndex => {
+  const levels: Level[] = []
+  return (zoom) => {
+    const maxZoom = Math.min(Math.max(zoom, FARTHEST_ZOOM), CLOSEST_CLUSTERED_ZOOM)
+    return levels[maxZoom] ??= new Supercluster<{ car: Car }>({ extent: 256, radius: 30, minZoom: maxZoom, maxZoom })
+      .load(cars.map((car) => ({ type: 'Feature', properties: { car }, geometry: { type: 'Point', coordinates: [car.lng, car.lat] } })))
+  }
+}
 
 /** The cars and clusters in view. Where they would be too many, they are clustered as from farther away. */
 export const markersIn = (t: Translate, index: CarIndex, { bounds, zoom }: Viewport): MapMarker[] => {
   const [west, south, east, north] = bounds
   const [dx, dy] = [(east - west) * OVERSCAN, (north - south) * OVERSCAN]
-  const features = index.getClusters([west - dx, south - dy, east + dx, north + dy], Math.round(zoom))
+  const level = Math.round(zoom)
+  const features = index(level).getClusters([west - dx, south - dy, east + dx, north + dy], level)
   if (features.length > MOST_MARKERS && zoom > 0) {
     return markersIn(t, index, { bounds, zoom: zoom - 1 })
   }

@@ -1,4 +1,4 @@
-import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from '@gorhom/bottom-sheet'
+import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet'
 import { type ReactElement, useCallback, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -23,6 +23,9 @@ const HANDLE_HEIGHT = 24
 /** What stays free of the map under its bar, however tall the sheet is. */
 const LEAST_MAP = 8
 
+/** The library's own rise on Android. The spring that it has elsewhere takes longer to rest, and the map waits for that. */
+const RISE = { duration: 250 }
+
 const Background = ({ style }: BottomSheetBackgroundProps): ReactElement => <Panel style={style} />
 
 const Handle = (): ReactElement => (
@@ -43,6 +46,7 @@ const CarSheet = ({ chosen: { car, gone }, fleet, screenHeight, onUp }: CarSheet
   const navigation = useAppNavigation()
   const { bottom } = useSafeAreaInsets()
   const maxHeight = screenHeight - useMapBarHeight() - LEAST_MAP - HANDLE_HEIGHT
+  const rise = useBottomSheetTimingConfigs(RISE)
   const close = useCallback(() => navigation.setParams({ carId: undefined }), [navigation])
   useAndroidBack(close)
   useEffect(() => () => {
@@ -55,6 +59,7 @@ const CarSheet = ({ chosen: { car, gone }, fleet, screenHeight, onUp }: CarSheet
     <>
       <MapBar start={<RoundButton icon="close" label={t('common.close')} onPress={close} />} />
       <BottomSheet
+        animationConfigs={rise}
         enablePanDownToClose
         enableContentPanningGesture={false}
         // Left accessible, the sheet would be a single element to a screen reader, with its buttons out of reach.

@@ -1,4 +1,4 @@
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import CarHeading from '@/components/car/CarHeading'
 import CarRow from '@/components/map/CarRow'
@@ -9,7 +9,7 @@ import useSettings from '@/hooks/useSettings'
 import useT from '@/hooks/useT'
 import { usePosition } from '@/stores/positionStore'
 import { messageOf } from '@/utils/failure'
-import { nearestFirst } from '@/utils/nearby'
+import { nearestCar } from '@/utils/nearby'
 import SheetPage from './SheetPage'
 
 /** The chosen car is not free. `car` is missing where a link named one that the app never saw. */
@@ -17,7 +17,7 @@ const TakenPage = ({ car, fleet }: { car?: Car, fleet: Fleet }): ReactElement =>
   const t = useT()
   const { centre } = useSettings().country
   const origin = usePosition() ?? car ?? centre
-  const other = nearestFirst(fleet.data ?? [], origin).find(({ id }) => id !== car?.id)
+  const other = nearestCar(fleet.data ?? [], origin, car?.id)
   return (
     <SheetPage>
       {car && <CarHeading car={car} />}

@@ -1,4 +1,4 @@
-import type { Car } from '@hvilina/types'
+import type { Car } from '@hvilina/types/driver'
 import { type ReactElement, useMemo, useState } from 'react'
 import { useMapBarHeight } from '@/components/layout/MapBar'
 import useMapCamera from '@/hooks/map/useMapCamera'
@@ -35,7 +35,7 @@ const FleetMap = ({ cars, greyed, chosen }: FleetMapProps): ReactElement => {
   const routeEnd = destination ?? position
 
   const index = useMemo(() => indexCars(cars ?? []), [cars])
-  const markers = useMemo(() => viewport && markersIn(t, index, viewport), [t, index, viewport])
+  const markers = useMemo(() => (viewport && !chosen ? markersIn(t, index, viewport) : undefined), [t, index, viewport, chosen])
 
   const pressMarker = (marker: MapMarker): void => {
     if (marker.kind === 'car') {

@@ -11,7 +11,7 @@ import useSettings from '@/hooks/useSettings'
 import useT from '@/hooks/useT'
 import { coverMap } from '@/stores/mapStore'
 import { usePosition } from '@/stores/positionStore'
-import { nearestFirst } from '@/utils/nearby'
+import { nearestCar, nearestFirst } from '@/utils/nearby'
 import CarRow from './CarRow'
 import NoCars from './NoCars'
 import RadarButton from './RadarButton'
@@ -28,14 +28,15 @@ const FleetPanel = ({ fleet, listed, onToggle }: FleetPanelProps): ReactElement 
   const t = useT()
   const { centre } = useSettings().country
   const origin = usePosition() ?? centre
-  const cars = useMemo(() => nearestFirst(fleet.data ?? [], origin), [fleet.data, origin])
-  const nearest = cars[0] ? <CarRow car={cars[0]} greyed={fleet.greyed} nearest /> : <NoCars fleet={fleet} />
+  const cars = useMemo(() => (listed ? nearestFirst(fleet.data ?? [], origin) : []), [listed, fleet.data, origin])
+  const first = cars[0] ?? nearestCar(fleet.data ?? [], origin)
+  const nearest = first ? <CarRow car={first} greyed={fleet.greyed} nearest /> : <NoCars fleet={fleet} />
 
   return (
     <Panel style={listed && styles.tall} onLayout={({ nativeEvent }) => coverMap(listed ? 0 : nativeEvent.layout.height)}>
       <Row style={styles.header}>
         <Row wrap style={styles.count}>
-          <Text variant="heading" role="heading">{fleet.data ? t('map.carsFree', { count: cars.length }) : t('map.cars')}</Text>
+          <Text variant="heading" role="heading">{fleet.data ? t('map.carsFree', { count: fleet.data.length }) : t('map.cars')}</Text>
           {fleet.offline && <Badge tone="warning" icon="cloud-off-outline" label={t('common.offline')} />}
         </Row>
         {onToggle

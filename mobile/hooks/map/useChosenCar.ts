@@ -10,23 +10,27 @@ export interface ChosenCar {
   gone: boolean
 }
 
-/** A link or a radar may name a car that was freed after the last poll, so each choice reads the list again. */
-const useChosenCar = (carId: string | undefined): ChosenCar => {
+/**
+ * Each choice reads the list again. For a listed car that waits until its sheet is up, since a new list would hold the sheet back.
+ * Any other is looked for at once: a link or a radar may name a car that was freed after the last poll.
+ */
+const useChosenCar = (carId: string | undefined, sheetUp: boolean): ChosenCar => {
   const { data: cars, refetch } = useQuery({ ...carsQuery, enabled: false })
   const [checkedId, setCheckedId] = useState<string>()
   const [lastSeen, setLastSeen] = useState<Car>()
 
-  const listed = cars?.find(({ id }) => id === carId)
+  const listed = carId ? cars?.find(({ id }) => id === carId) : undefined
   if (listed && listed !== lastSeen) {
     setLastSeen(listed)
   }
 
+  const due = sheetUp || !listed
   useEffect(() => {
     setCheckedId(undefined)
-    if (carId) {
+    if (carId && due) {
       void refetch({ cancelRefetch: false }).then(() => setCheckedId(carId))
     }
-  }, [carId, refetch])
+  }, [carId, due, refetch])
 
   return { car: listed ?? (lastSeen?.id === carId ? lastSeen : undefined), gone: !listed && checkedId === carId }
 }
