@@ -6,6 +6,7 @@ import DisputeForm from '@/components/dispute/DisputeForm'
 import { isUnderDispute, type Subject, subjectsOf } from '@/components/dispute/subjects'
 import QueryView from '@/components/layout/QueryView'
 import Screen from '@/components/layout/Screen'
+import type { ShownQuery } from '@/components/layout/StaleNotice'
 import Button from '@/components/ui/Button'
 import useDisputes from '@/hooks/dispute/useDisputes'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
@@ -14,7 +15,7 @@ import useFormat from '@/hooks/useFormat'
 import useT from '@/hooks/useT'
 
 /** Opens on what was already said, or on the form if nothing was. */
-const Disputes = ({ rental, disputes }: { rental: Rental, disputes: Dispute[] }): ReactElement => {
+const Disputes = ({ rental, disputes, queries }: { rental: Rental, disputes: Dispute[], queries: ShownQuery[] }): ReactElement => {
   const t = useT()
   const { goBack } = useAppNavigation()
   const [writingAgain, setWritingAgain] = useState(false)
@@ -29,7 +30,7 @@ const Disputes = ({ rental, disputes }: { rental: Rental, disputes: Dispute[] })
 
   const subjectOf = (dispute: Dispute): Subject => subjects.find((subject) => subject.chargeId === dispute.chargeId) ?? subjects[0]
   return (
-    <Screen title={t('disputes.title')} footer={<Button label={t('common.done')} onPress={goBack} />}>
+    <Screen title={t('disputes.title')} shows={queries} footer={<Button label={t('common.done')} onPress={goBack} />}>
       {disputes.map((dispute) => <DisputeCard key={dispute.id} dispute={dispute} subject={subjectOf(dispute)} />)}
       {first && <Button kind="text" label={t('disputes.again')} onPress={() => setWritingAgain(true)} />}
     </Screen>
@@ -41,7 +42,7 @@ const DisputeScreen = ({ route: { params: { rentalId } } }: StaticScreenProps<{ 
   const rental = useClosedRental(rentalId)
   const disputes = useDisputes(rentalId)
   return rental.data && disputes.data
-    ? <Disputes key={rentalId} rental={rental.data} disputes={disputes.data} />
+    ? <Disputes key={rentalId} rental={rental.data} disputes={disputes.data} queries={[rental, disputes]} />
     : <Screen title={t('disputes.title')}><QueryView<object> query={rental.data ? disputes : rental}>{() => null}</QueryView></Screen>
 }
 

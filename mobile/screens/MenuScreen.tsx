@@ -1,4 +1,5 @@
 import { formatPhone } from '@hvilina/format'
+import type { User } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import LanguageChoice from '@/components/form/LanguageChoice'
 import Screen from '@/components/layout/Screen'
@@ -16,11 +17,10 @@ import useMe from '@/hooks/useMe'
 import useT from '@/hooks/useT'
 import { useSignedIn } from '@/stores/sessionStore'
 
-const AccountRows = (): ReactElement => {
+const AccountRows = ({ user }: { user: User | undefined }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const { navigate } = useAppNavigation()
-  const { data: user } = useMe()
   const unread = useUnreadCount()
   const step = nextStepOf(user)
   return (
@@ -63,9 +63,10 @@ const MenuScreen = (): ReactElement => {
   const t = useT()
   const { navigate } = useAppNavigation()
   const signedIn = useSignedIn()
+  const me = useMe()
   return (
-    <Screen title={t('menu.title')}>
-      {signedIn ? <AccountRows /> : <Pitch><Button label={t('signIn.title')} onPress={() => navigate('SignIn')} /></Pitch>}
+    <Screen title={t('menu.title')} shows={[me]}>
+      {signedIn ? <AccountRows user={me.data} /> : <Pitch><Button label={t('signIn.title')} onPress={() => navigate('SignIn')} /></Pitch>}
       <Card list>
         <ListRow icon="tag-outline" title={t('menu.tariffs')} onPress={() => navigate('Tariffs')} />
         <ListRow icon="headset" title={t('menu.help')} onPress={() => navigate('Help')} />

@@ -1,6 +1,7 @@
 import type { Car } from '@hvilina/types/driver'
 import type { ReactElement } from 'react'
 import QueryView from '@/components/layout/QueryView'
+import StaleNotice from '@/components/layout/StaleNotice'
 import useBook from '@/hooks/map/useBook'
 import useFixOffer from '@/hooks/map/useFixOffer'
 import type { Fleet } from '@/hooks/map/useFleet'
@@ -34,11 +35,12 @@ const CarPages = ({ car, gone, fleet }: CarPagesProps): ReactElement => {
   if (picking) {
     return <DestinationPage />
   }
+  const notice = <StaleNotice queries={[fleet, tariffs]} />
   return (
     <QueryView query={tariffs}>
       {(all) => (comparing
         ? <ComparePage carClass={car.class} tariffs={tariffsOf(all, car.class)} fix={fix.price} />
-        : <OfferPage car={car} tariffs={tariffsOf(all, car.class)} fix={fix} booking={booking} offline={fleet.offline} />)}
+        : <OfferPage car={car} tariffs={tariffsOf(all, car.class)} fix={fix} booking={booking} offline={fleet.offline} notice={notice} />)}
     </QueryView>
   )
 }

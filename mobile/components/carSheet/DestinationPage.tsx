@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import QueryView from '@/components/layout/QueryView'
+import StaleNotice from '@/components/layout/StaleNotice'
 import Chip from '@/components/ui/Chip'
 import Text from '@/components/ui/Text'
 import usePickDestination from '@/hooks/map/usePickDestination'
@@ -24,6 +25,7 @@ const DestinationPage = (): ReactElement => {
   return (
     <SheetPage header={{ title: t('car.destination.ask'), onBack }}>
       <Text tone="muted">{t(MapView ? 'car.destination.tapOrChoose' : 'car.destination.chooseOnly')}</Text>
+      <StaleNotice queries={[places]} />
       <QueryView query={places}>
         {(all) => (
           <View style={styles.places}>

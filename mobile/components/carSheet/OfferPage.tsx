@@ -1,5 +1,5 @@
 import type { Car, Tariff } from '@hvilina/types/driver'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import DebtBanner from '@/components/billing/DebtBanner'
 import CarHeading from '@/components/car/CarHeading'
@@ -25,9 +25,11 @@ interface OfferPageProps {
   fix: FixOffer
   booking: Booking
   offline: boolean
+  /** Stands under the car's heading. */
+  notice: ReactNode
 }
 
-const OfferPage = ({ car, tariffs, fix, booking, offline }: OfferPageProps): ReactElement => {
+const OfferPage = ({ car, tariffs, fix, booking, offline, notice }: OfferPageProps): ReactElement => {
   const t = useT()
   const format = useFormat()
   const { kind, insured } = useOrder()
@@ -38,6 +40,7 @@ const OfferPage = ({ car, tariffs, fix, booking, offline }: OfferPageProps): Rea
   return (
     <SheetPage footer={<BookButton car={car} tariff={tariff} fix={fix} booking={booking} offline={offline} />}>
       <CarHeading car={car} />
+      {notice}
       <DebtBanner />
       <CarFacts car={car} />
       <TariffTiles tariffs={tariffs} chosen={tariff} fix={fix.price} />

@@ -10,10 +10,13 @@ import { GUTTER } from '@/config/theme'
 import useAndroidBack from '@/hooks/navigation/useAndroidBack'
 import useOnline from '@/hooks/useOnline'
 import useT from '@/hooks/useT'
+import StaleNotice, { type ShownQuery } from './StaleNotice'
 
 interface ScreenProps {
   title: string
   children: ReactNode
+  /** The queries whose answers are on the screen. */
+  shows?: ShownQuery[]
   /** Stands at the end of the header. */
   action?: ReactNode
   /** Stays under the thumb and above the keyboard. */
@@ -23,8 +26,8 @@ interface ScreenProps {
   onBack?: () => void
 }
 
-/** The frame of every screen without a map. It says by itself when the phone is offline. */
-const Screen = ({ title, children, action, footer, scroll = true, onBack }: ScreenProps): ReactElement => {
+/** The frame of every screen without a map. It says by itself when the phone is offline, or what it `shows` could not be refreshed. */
+const Screen = ({ title, children, shows = [], action, footer, scroll = true, onBack }: ScreenProps): ReactElement => {
   const t = useT()
   const navigation = useNavigation()
   const { top, bottom } = useSafeAreaInsets()
@@ -41,6 +44,7 @@ const Screen = ({ title, children, action, footer, scroll = true, onBack }: Scre
       {focused && !online && (
         <View style={styles.notice}><Banner tone="warning" icon="cloud-off-outline" text={t('common.offlineNotice')} /></View>
       )}
+      {focused && <StaleNotice queries={shows} style={styles.notice} />}
       <View style={[styles.fill, { marginBottom: bottom }]}>
         {scroll
           ? <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">{children}</ScrollView>

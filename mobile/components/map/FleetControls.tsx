@@ -28,7 +28,7 @@ const FleetControls = ({ fleet }: { fleet: Fleet }): ReactElement => {
     <>
       <MapBar start={<RoundButton icon="menu" label={t('menu.title')} onPress={() => navigate('Menu')} />} end={<AccountChip />} />
       <FilterBar />
-      <MapNotices />
+      <MapNotices fleet={fleet} />
       {!listed && (
         <View style={styles.window}>
           <RadarButton kind="floating" />

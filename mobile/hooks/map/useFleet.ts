@@ -14,6 +14,8 @@ export interface Fleet {
   /** The free cars that pass the filters; undefined until there is a list. */
   data: Car[] | undefined
   error: Error | null
+  /** The last poll failed, and the cars are those of an earlier one. */
+  isRefetchError: boolean
   refetch: () => unknown
   /** The filters hide some cars. */
   filtered: boolean
@@ -27,12 +29,16 @@ export interface Fleet {
 const useFleet = (): Fleet => {
   const online = useOnline()
   const filters = useFilters()
-  const { data: all, error, refetch, isFetchedAfterMount } = useQuery({ ...carsQuery, enabled: useIsFocused(), refetchInterval: POLL_MS })
+  const query = useQuery({ ...carsQuery, enabled: useIsFocused(), refetchInterval: POLL_MS })
+  const { data: all, error, isRefetchError, refetch, isFetchedAfterMount } = query
   const data = useMemo(() => all?.filter((car) => passesFilters(car, filters)), [all, filters])
   const offline = !online || isUnanswered(error)
   const greyed = offline || error !== null || !isFetchedAfterMount
   const filtered = data?.length !== all?.length
-  return useMemo(() => ({ data, error, refetch, filtered, offline, greyed }), [data, error, refetch, filtered, offline, greyed])
+  return useMemo(
+    () => ({ data, error, isRefetchError, refetch, filtered, offline, greyed }),
+    [data, error, isRefetchError, refetch, filtered, offline, greyed],
+  )
 }
 
 export default useFleet

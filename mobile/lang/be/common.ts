@@ -14,6 +14,7 @@ const common: Translation<typeof en> = {
   openSettings: 'Адкрыць налады',
   offline: 'Няма сеткі',
   offlineNotice: 'Няма сеткі. Звесткі маглі састарэць.',
+  stale: 'Не ўдалося абнавіць. Звесткі маглі састарэць.',
   needsConnection: 'Для гэтага патрэбна сувязь.',
   notLoaded: 'Не ўдалося загрузіць',
   failure: {

@@ -11,6 +11,7 @@ const common = {
   openSettings: 'Open settings',
   offline: 'Offline',
   offlineNotice: 'You are offline. What you see may be out of date.',
+  stale: 'Couldn’t refresh. What you see may be out of date.',
   needsConnection: 'This needs a connection.',
   notLoaded: 'This didn’t load',
   failure: {

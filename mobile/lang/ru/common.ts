@@ -14,6 +14,7 @@ const common: Translation<typeof en> = {
   openSettings: 'Открыть настройки',
   offline: 'Нет сети',
   offlineNotice: 'Нет сети. Данные могли устареть.',
+  stale: 'Не удалось обновить. Данные могли устареть.',
   needsConnection: 'Для этого нужна связь.',
   notLoaded: 'Не удалось загрузить',
   failure: {

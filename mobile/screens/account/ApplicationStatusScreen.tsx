@@ -43,7 +43,7 @@ const ApplicationStatusScreen = (): ReactElement => {
   const t = useT()
   const me = useMe({ refetchInterval: useIsFocused() && POLL_MS })
   return (
-    <Screen title={t('menu.application')} footer={me.data && <StatusActions user={me.data} />}>
+    <Screen title={t('menu.application')} shows={[me]} footer={me.data && <StatusActions user={me.data} />}>
       <QueryView query={me}>{(user) => <Status user={user} />}</QueryView>
     </Screen>
   )

@@ -11,6 +11,7 @@ import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Text from '@/components/ui/Text'
 import useAdapters from '@/hooks/useAdapters'
+import useMe from '@/hooks/useMe'
 import useOfflineReason from '@/hooks/useOfflineReason'
 import useT from '@/hooks/useT'
 import { call } from '@/services/apiClient'
@@ -52,12 +53,13 @@ const Confirmation = ({ onCancel }: { onCancel: () => void }): ReactElement => {
 const DeleteAccountScreen = (): ReactElement => {
   const t = useT()
   const offlineReason = useOfflineReason()
+  const me = useMe()
   const [asking, setAsking] = useState(false)
   const button = (
     <Button kind="danger" label={t('account.deletion.action')} reason={offlineReason} onPress={() => setAsking(true)} />
   )
   return (
-    <Screen title={t('account.deletion.title')} footer={button}>
+    <Screen title={t('account.deletion.title')} shows={[me]} footer={button}>
       <DebtBanner />
       {CONSEQUENCES.map(({ name, icon, tone }) => (
         <Card key={name}>

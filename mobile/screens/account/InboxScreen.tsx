@@ -23,7 +23,7 @@ const InboxScreen = (): ReactElement => {
   useEffect(() => (latestUnreadId ? () => markRead(latestUnreadId) : undefined), [latestUnreadId, markRead])
 
   return (
-    <Screen title={t('menu.inbox')} scroll={false}>
+    <Screen title={t('menu.inbox')} shows={[query]} scroll={false}>
       <PagedList<Notice>
         query={query}
         empty={<EmptyState icon="bell-outline" title={t('account.inbox.none')} text={t('account.inbox.noneText')} />}

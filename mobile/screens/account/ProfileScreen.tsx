@@ -14,9 +14,10 @@ import useT from '@/hooks/useT'
 const ProfileScreen = (): ReactElement => {
   const t = useT()
   const { navigate } = useAppNavigation()
+  const me = useMe()
   return (
-    <Screen title={t('menu.profile')}>
-      <QueryView query={useMe()}>
+    <Screen title={t('menu.profile')} shows={[me]}>
+      <QueryView query={me}>
         {(user) => (
           <>
             <DetailsCard user={user} />

@@ -58,7 +58,7 @@ const RegistrationScreen = (): ReactElement => {
     </>
   )
   return (
-    <Screen title={t('account.registration.title')} footer={me.data && footer}>
+    <Screen title={t('account.registration.title')} shows={[me]} footer={me.data && footer}>
       <QueryView query={me}>
         {(user) => (
           <>

@@ -45,7 +45,7 @@ const SessionsScreen = (): ReactElement => {
   const reason = useOfflineReason()
   const button = <Button kind="danger" label={t('account.sessions.endOthers')} reason={reason} busy={endOthers.isPending} onPress={endOthers.mutate} />
   return (
-    <Screen title={t('account.sessions.title')} footer={others.length > 0 && button}>
+    <Screen title={t('account.sessions.title')} shows={[query]} footer={others.length > 0 && button}>
       <QueryView query={query}>
         {(sessions) => (
           <>

@@ -25,7 +25,7 @@ const BonusesScreen = (): ReactElement => {
     </View>
   )
   return (
-    <Screen title={t('menu.bonuses')} scroll={false}>
+    <Screen title={t('menu.bonuses')} shows={[query]} scroll={false}>
       <PagedList<BonusEntry>
         query={query}
         header={header}

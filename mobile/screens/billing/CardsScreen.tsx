@@ -42,7 +42,7 @@ const CardsScreen = (): ReactElement => {
   const query = useQuery(queryOf(cardApi.list))
   const reason = useOfflineReason()
   return (
-    <Screen title={t('menu.cards')} footer={<Button icon="plus" label={t('billing.cards.add')} reason={reason} onPress={() => navigate('AddCard')} />}>
+    <Screen title={t('menu.cards')} shows={[query]} footer={<Button icon="plus" label={t('billing.cards.add')} reason={reason} onPress={() => navigate('AddCard')} />}>
       <DebtBanner />
       <QueryView query={query}>{(cards) => <Wallet cards={cards} />}</QueryView>
     </Screen>

@@ -31,7 +31,7 @@ const HistoryScreen = (): ReactElement => {
 
   const findCar = { label: t('billing.history.findCar'), onPress: showMap }
   return (
-    <Screen title={t('menu.history')} scroll={false}>
+    <Screen title={t('menu.history')} shows={[query]} scroll={false}>
       <PagedList
         query={query}
         header={<DebtBanner />}

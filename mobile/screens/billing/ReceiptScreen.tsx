@@ -73,7 +73,7 @@ const ReceiptScreen = ({ route: { params: { rentalId } } }: StaticScreenProps<{ 
   const reason = useOfflineReason()
   const save = <Button icon="tray-arrow-down" label={t('billing.receipt.pdf')} reason={reason} busy={pdf.isPending} onPress={pdf.mutate} />
   return (
-    <Screen title={t('billing.receipt.title')} footer={query.data && save}>
+    <Screen title={t('billing.receipt.title')} shows={[query]} footer={query.data && save}>
       <QueryView query={query}>
         {(receipt) => (
           <>

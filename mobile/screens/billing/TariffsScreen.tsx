@@ -11,6 +11,7 @@ import Screen from '@/components/layout/Screen'
 import Chip from '@/components/ui/Chip'
 import Row from '@/components/ui/Row'
 import useAppNavigation from '@/hooks/navigation/useAppNavigation'
+import usePasses from '@/hooks/usePasses'
 import useT from '@/hooks/useT'
 import useTariffs from '@/hooks/useTariffs'
 
@@ -21,11 +22,12 @@ const TariffsScreen = ({ route: { params } }: StaticScreenProps<{ carClass: CarC
   const t = useT()
   const { goBack } = useAppNavigation()
   const query = useTariffs()
+  const passes = usePasses()
   const [carClass, setCarClass] = useState(params?.carClass ?? 'economy')
   const ofClass = query.data?.filter((tariff) => tariff.class === carClass) ?? []
   const tariffs = (params ? PASS_FIRST : TARIFF_KINDS).flatMap((kind) => ofClass.filter((tariff) => tariff.kind === kind))
   return (
-    <Screen title={t('menu.tariffs')}>
+    <Screen title={t('menu.tariffs')} shows={[query, passes]}>
       <QueryView query={query}>
         {() => (
           <>

@@ -8,6 +8,7 @@ import BillLines from '@/components/billing/BillLines'
 import DebtBanner from '@/components/billing/DebtBanner'
 import QueryView from '@/components/layout/QueryView'
 import Screen from '@/components/layout/Screen'
+import type { ShownQuery } from '@/components/layout/StaleNotice'
 import HelpButton from '@/components/ride/HelpButton'
 import ClosingNotes from '@/components/ride/summary/ClosingNotes'
 import OtherCar from '@/components/ride/summary/OtherCar'
@@ -30,7 +31,7 @@ import { serverNow } from '@/services/serverClock'
 const isLeftWithoutCar = ({ problem, endedAt }: Rental): boolean =>
   problem !== null && endedAt !== null && serverNow() - Date.parse(endedAt) < HOUR_MS
 
-const Summary = ({ rental }: { rental: Rental }): ReactElement => {
+const Summary = ({ rental, query }: { rental: Rental, query: ShownQuery }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const { car, number, bookedAt, payment } = rental
@@ -39,7 +40,7 @@ const Summary = ({ rental }: { rental: Rental }): ReactElement => {
   const rating = useRatingForm(rental)
   useAnnouncement(title)
   return (
-    <Screen title={title} action={<HelpButton kind="plain" />} footer={<SummaryActions rental={rental} rating={rating} />}>
+    <Screen title={title} shows={[query]} action={<HelpButton kind="plain" />} footer={<SummaryActions rental={rental} rating={rating} />}>
       {driven && <TrackPicture rental={rental} />}
       <Outcome rental={rental} />
       <DebtBanner />
@@ -70,7 +71,7 @@ const SummaryScreen = ({ route: { params: { rentalId } } }: StaticScreenProps<{ 
   }, [running, popTo])
 
   return query.data
-    ? <Summary key={rentalId} rental={query.data} />
+    ? <Summary key={rentalId} rental={query.data} query={query} />
     : <Screen title={t('ride.rental')}><QueryView query={query}>{() => null}</QueryView></Screen>
 }
 

@@ -1,6 +1,7 @@
 import { helpApi } from '@hvilina/types/driver'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
+import StaleNotice from '@/components/layout/StaleNotice'
 import Button from '@/components/ui/Button'
 import Card from '@/components/ui/Card'
 import Row from '@/components/ui/Row'
@@ -11,7 +12,8 @@ import { queryOf } from '@/services/queries'
 /** What is on record for the car already, and so is not this driver's. */
 const KnownDamage = ({ rentalId }: { rentalId: string }): ReactElement => {
   const t = useT()
-  const { data: marks, isError, refetch } = useQuery(queryOf(helpApi.knownDamage, { params: { id: rentalId } }))
+  const query = useQuery(queryOf(helpApi.knownDamage, { params: { id: rentalId } }))
+  const { data: marks, isError, refetch } = query
   return (
     <Card>
       <Row spread wrap>
@@ -22,6 +24,7 @@ const KnownDamage = ({ rentalId }: { rentalId: string }): ReactElement => {
         ? <Text variant="caption">{marks.map(({ note }) => note).join(' · ') || t('ride.inspection.noneKnown')}</Text>
         : <Text variant="caption">{t(isError ? 'common.notLoaded' : 'common.loading')}</Text>}
       {!marks && isError && <Button kind="text" label={t('common.retry')} onPress={refetch} />}
+      <StaleNotice queries={[query]} />
     </Card>
   )
 }
