@@ -100,6 +100,9 @@ test('a paid Pass that did not reach the server arrives at the next start, and a
 
   await page.unrouteAll()
   await page.goto('/')
+  // The toast slides in across the Menu button, and would take a tap on its way.
+  const menu = await page.getByRole('button', { name: 'Menu' }).boundingBox()
+  await expect.poll(async () => (await shown(page, 'Your Pass is ready').boundingBox()).y).toBeGreaterThan(menu.y + menu.height + 12)
   await tap(page, 'Menu', 'Tariffs & Pass')
   await expect(page.getByRole('heading', { name: 'Economy Pass' })).toBeVisible()
   await expectAccessible(page)
