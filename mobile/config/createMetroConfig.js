@@ -5,7 +5,7 @@ module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot)
   config.transformer.getTransformOptions = async () => ({
     transform: {
-      // Babel compiles the imports, as in bare React Native and under Jest. Expo's own transform takes 0.4 MB more bytecode.
+      // Babel compiles the imports, as in bare React Native and under Jest. Expo's own transform makes more bytecode.
       experimentalImportSupport: false,
       // Kept stores register themselves as they are imported, which must be before the start-up restores them.
       inlineRequires: false,
