@@ -93,6 +93,13 @@ CREATE INDEX charges_by_time ON charges (created_at, seq) INCLUDE (billed, user_
 CREATE INDEX charges_by_amount ON charges (billed, created_at, seq) INCLUDE (user_id);
 CREATE INDEX fines_by_amount ON charges (billed, created_at, seq) WHERE kind = 'fine';
 CREATE INDEX debts_by_bill ON charges (billed, created_at, seq) WHERE ${IN_DEBT};
+
+CREATE UNIQUE INDEX ON disputes (seq);
+CREATE INDEX resolved_disputes_of_a_driver ON disputes (user_id) INCLUDE (created_at, seq) WHERE resolved_at IS NOT NULL;
+-- The planner holds each driver of a search against each common value of the column, which took as long as reading the rows.
+ALTER TABLE disputes ALTER user_id SET STATISTICS 10;
+ALTER TABLE receipt_reasons ALTER user_id SET STATISTICS 10;
+ANALYZE disputes, receipt_reasons, users;
 `
 
 export default `${NAME_BEGINNINGS}${DEBT_SUMS}${LIST_ORDERS}`

@@ -46,7 +46,7 @@ export const listPage = async <Tables, From extends keyof Tables, Row, Sort exte
 
 /** The rows of a page that was chosen by key alone, from an index, so that no row outside it is read or joined. */
 export const fillPage = async <Tables, From extends keyof Tables, Row>(
-  { items, next }: Page<{ key: number | string }>,
+  { items, next }: Page<{ key: number }>,
   rows: SelectQueryBuilder<Tables, From, Row>,
   keyColumn: StringReference<Tables, From>,
 ): Promise<Page<Row>> => {

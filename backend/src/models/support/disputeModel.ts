@@ -36,7 +36,7 @@ export const countOpen = (db: Db): Promise<{ count: number }> =>
 export const list = async (db: Db, query: DisputeQuery, { region, timeZone }: Country): Promise<Page<DisputeRow>> => {
   const drivers = await driverFilter(db, query.driver, region)
   const matching = db.selectFrom('disputes')
-    .select('id as key')
+    .select('seq as key')
     .where('resolvedAt', query.status === 'open' ? 'is' : 'is not', null)
     .where(withinPeriod('createdAt', query, timeZone))
     .where(drivers.namedIn('userId'))
@@ -48,7 +48,7 @@ export const list = async (db: Db, query: DisputeQuery, { region, timeZone }: Co
     .select(['disputes.rentalId', 'rentals.number as rentalNumber', renterIn('disputes.userId')])
     .select([sql<number>`coalesce(billed, 0)`.as('billed'), sql<number>`coalesce(receipts.amount, 0)`.as('credited')])
   const page = await listPage(matching, { ...query, gather: drivers.areFew }, { createdAt: ['createdAt', 'seq'] })
-  const { items, next } = await fillPage(page, rows, 'disputes.id')
+  const { items, next } = await fillPage(page, rows, 'disputes.seq')
   return {
     items: items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString(), resolvedAt: row.resolvedAt?.toISOString() ?? null })),
     next,
