@@ -94,6 +94,7 @@ CREATE INDEX charges_by_amount ON charges (billed, created_at, seq) INCLUDE (use
 CREATE INDEX fines_by_amount ON charges (billed, created_at, seq) WHERE kind = 'fine';
 CREATE INDEX debts_by_bill ON charges (billed, created_at, seq) WHERE ${IN_DEBT};
 
+CREATE INDEX ON receipt_reasons (number) INCLUDE (user_id);
 CREATE UNIQUE INDEX ON disputes (seq);
 CREATE INDEX resolved_disputes_of_a_driver ON disputes (user_id) INCLUDE (created_at, seq) WHERE resolved_at IS NOT NULL;
 -- The planner holds each driver of a search against each common value of the column, which took as long as reading the rows.
