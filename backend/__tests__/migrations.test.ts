@@ -34,7 +34,13 @@ const ROWS_OF_008 = sql`
     ('paid', 'iryna', 'finished', '2026-11-30', '2026-11-30', 600), ('booked', 'iryna', 'booked', NULL, NULL, 0)
   ) AS rental;
   INSERT INTO charges (id, kind, rental_id, user_id, created_at, billed, captured, declined)
-  SELECT id, 'trip', id, user_id, ended_at, cost_total, CASE id WHEN 'paid' THEN cost_total ELSE 0 END, true FROM rentals WHERE cost_total > 0`
+  SELECT id, 'trip', id, user_id, ended_at, cost_total, CASE id WHEN 'paid' THEN cost_total ELSE 0 END, true FROM rentals WHERE cost_total > 0;
+  INSERT INTO operators (id, email, name, role, totp_sealed) VALUES ('vera', 'vera@hvilina.example', 'Vera', 'support', '');
+  INSERT INTO attempts (id, charge_id, round, amount, created_at, asked_at) VALUES ('attempt', 'paid', 1, 600, now(), now());
+  INSERT INTO receipts (number, kind, charge_id, amount, operator_id, seller, currency, vat_pct, issued_at)
+  VALUES (1, 'credit', 'paid', 100, 'vera', '{}', 'BYN', 20, now());
+  INSERT INTO refunds (id, credit_note, charge_id, attempt_id, amount, created_at, asked_at)
+  VALUES ('refund', 1, 'paid', 'attempt', 100, now(), now())`
 
 test('a database of migration 008 keeps every row, and its names, debts and stages are found afterwards', async () => {
   await migrateTo('008-radar')
@@ -54,6 +60,8 @@ test('a database of migration 008 keeps every row, and its names, debts and stag
   expect(await rentals({ driver: 'петр' })).toEqual(['young', 'old'])
   expect(await rentals({ stage: 'finished' })).toEqual(['old', 'paid'])
   expect(await rentals({ stage: 'cancelled' })).toEqual(['young'])
+  const refundsTo = (driver) => idsOf(paymentListModel.listRefunds(db, { sort: 'amount', order: 'asc', driver }, { region: 'BY' }))
+  expect([await refundsTo('ірына'), await refundsTo('петр')]).toEqual([['refund'], []])
   expect(await figuresModel.openDebt(db)).toEqual({ amount: 500, drivers: 1 })
   expect(await paymentListModel.sumDebtByAge(db, new Date('2026-12-01')))
     .toEqual([{ age: 'week', owed: 200, drivers: 1 }, { age: 'older', owed: 300, drivers: 1 }])

@@ -94,13 +94,18 @@ CREATE INDEX charges_by_amount ON charges (billed, created_at, seq) INCLUDE (use
 CREATE INDEX fines_by_amount ON charges (billed, created_at, seq) WHERE kind = 'fine';
 CREATE INDEX debts_by_bill ON charges (billed, created_at, seq) WHERE ${IN_DEBT};
 
-CREATE INDEX ON receipt_reasons (number) INCLUDE (user_id);
+ALTER TABLE refunds ADD user_id text REFERENCES users ON DELETE SET NULL;
+UPDATE refunds SET user_id = charges.user_id FROM charges WHERE charges.id = charge_id;
+DROP INDEX refunds_created_at_credit_note_idx, refunds_amount_credit_note_idx;
+CREATE INDEX refunds_by_time ON refunds (created_at, credit_note) INCLUDE (user_id);
+CREATE INDEX refunds_by_amount ON refunds (amount, credit_note) INCLUDE (created_at, user_id);
+CREATE INDEX refunds_of_a_driver ON refunds (user_id) INCLUDE (created_at, amount, credit_note);
 CREATE UNIQUE INDEX ON disputes (seq);
 CREATE INDEX resolved_disputes_of_a_driver ON disputes (user_id) INCLUDE (created_at, seq) WHERE resolved_at IS NOT NULL;
 -- The planner holds each driver of a search against each common value of the column, which took as long as reading the rows.
 ALTER TABLE disputes ALTER user_id SET STATISTICS 10;
-ALTER TABLE receipt_reasons ALTER user_id SET STATISTICS 10;
-ANALYZE disputes, receipt_reasons, users;
+ALTER TABLE refunds ALTER user_id SET STATISTICS 10;
+ANALYZE disputes, refunds, users;
 `
 
 export default `${NAME_BEGINNINGS}${DEBT_SUMS}${LIST_ORDERS}`

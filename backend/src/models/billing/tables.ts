@@ -125,7 +125,7 @@ export interface BillingTables {
   receiptReasons: { number: number, userId: string, reason: string }
   movements: MovementsTable
   attempts: ProviderRequest<'captured' | 'declined'> & { seq: GeneratedAlways<number>, cardId: string | null, round: number }
-  refunds: ProviderRequest<'refunded'> & { creditNote: number, attemptId: string }
+  refunds: ProviderRequest<'refunded'> & { creditNote: number, attemptId: string, userId: string | null }
   bonusEntries: BonusEntriesTable
   promoCodes: PromoCodesTable
   promoUses: { personId: string, promoId: string }

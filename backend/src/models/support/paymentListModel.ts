@@ -8,7 +8,7 @@ import receiptNumber from '../../utils/receiptNumber'
 import { IN_DEBT } from '../billing/standingModel'
 import type { Db } from '../database'
 import { fillPage, listPage, pastEarlierLeast, withinPeriod } from '../lists'
-import { type DriverFilter, driverFilter } from '../staff/driverSearch'
+import { driverFilter } from '../staff/driverSearch'
 import { renterIn } from './renters'
 
 /** Whole days since a debt was billed: more than the first figure, and at most the second. */
@@ -83,17 +83,12 @@ export const sumDebtByAge = async (db: Db, now: Date): Promise<AgedDebt[]> => {
   return rows.filter(({ owed }) => owed > 0)
 }
 
-/** A credit note's reason names its driver, and is far sooner found than the note among all of that driver's charges. */
-const wentTo = ({ areFew, namedIn }: DriverFilter): RawBuilder<SqlBool> => (areFew
-  ? sql`credit_note = ANY(ARRAY(SELECT number FROM receipt_reasons WHERE ${namedIn('userId')}))`
-  : sql`(SELECT ${namedIn('userId')} FROM receipt_reasons WHERE number = credit_note)`)
-
 export const listRefunds = async (db: Db, query: RefundQuery, { region, timeZone }: Country): Promise<Page<RefundListRow>> => {
   const drivers = await driverFilter(db, query.driver, region)
   const matching = db.selectFrom('refunds')
     .select('creditNote as key')
     .where(withinPeriod('createdAt', query, timeZone))
-    .where(query.driver ? wentTo(drivers) : sql.lit(true))
+    .where(drivers.namedIn('userId'))
   const rows = db.selectFrom('refunds')
     .innerJoin('charges', 'charges.id', 'refunds.chargeId')
     .innerJoin('rentals', 'rentals.id', 'charges.rentalId')

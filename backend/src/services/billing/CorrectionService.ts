@@ -49,7 +49,7 @@ const giveBack = async (tx: Tx, charge: chargeModel.DriverCharge, credit: Plan, 
   await BonusService.credit(tx, { userId, amount: credit.toBonus, reason: 'correction', source: String(creditNote) })
   await PassService.giveBack(tx, rentalId, credit.passMinutes)
   if (credit.toCard > 0) {
-    await RefundService.order(tx, { chargeId, creditNote, amount: credit.toCard })
+    await RefundService.order(tx, { chargeId, userId, creditNote, amount: credit.toCard })
   }
 }
 

@@ -10,7 +10,7 @@ const send = async (ctx: Context, { id, attemptId, amount }: { id: string, attem
   && providerRequestModel.answer(ctx.db, 'refunds', id, 'refunded', ctx.clock.now())
 
 /** Stores a refund to the card that paid a charge. It is sent once the transaction has committed, and again until it is answered. */
-export const order = async (tx: Tx, cause: { chargeId: string, creditNote: number, amount: number }): Promise<void> => {
+export const order = async (tx: Tx, cause: { chargeId: string, userId: string, creditNote: number, amount: number }): Promise<void> => {
   const attempt = await attemptModel.findCaptured(tx.db, cause.chargeId)
   const now = tx.clock.now()
   const refund = { ...cause, id: newId(), attemptId: attempt.id, createdAt: now, askedAt: now }
