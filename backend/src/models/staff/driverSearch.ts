@@ -33,7 +33,7 @@ export const foundDrivers = (typed: string, region: string): RawBuilder<{ userId
 export const firstDrivers = (typed: string, region: string, limit: number): RawBuilder<string> =>
   sql`(SELECT user_id FROM ${foundDrivers(typed, region)} AS found ORDER BY sort_name, user_id LIMIT ${limit})`
 
-export interface DriverFilter {
+interface DriverFilter {
   /** A list gathers the rows of a few drivers. With more, it fills a page sooner by testing rows in its own order. */
   areFew: boolean
   /** The condition that a column names one of the drivers. */
